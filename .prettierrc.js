@@ -1,0 +1,7 @@
+module.exports = {
+  singleQuote: true,
+  trailingComma: 'all',
+  printWidth: 80,
+  bracketSameLine: true,
+  arrowParens: 'avoid',
+};

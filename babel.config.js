@@ -1,0 +1,2 @@
+// @react-native/babel-preset alone fails on the `export * as` syntax in zod 4.
+module.exports = { presets: ['babel-preset-expo'] };

@@ -1,0 +1,4 @@
+export interface Clipboard {
+  setText(text: string): void;
+  getText(): Promise<string>;
+}

@@ -1,0 +1,19 @@
+/** A picked or dropped item. */
+export interface ExternalFile {
+  /** Readable through FileStore, unless `isDirectory` or over the size limit. */
+  path: string;
+  fileName: string;
+  mimeType: string | null;
+  sizeBytes: number;
+  isDirectory: boolean;
+}
+
+export interface PickOptions {
+  contentType: 'any' | 'image';
+  allowsMultiple: boolean;
+}
+
+export interface FilePicker {
+  /** Resolves to [] when the user cancels. */
+  pickFiles(options: PickOptions): Promise<ExternalFile[]>;
+}

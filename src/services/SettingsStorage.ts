@@ -1,0 +1,5 @@
+/** Per-device key-value storage. Uninstalling the app removes it. */
+export interface SettingsStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
