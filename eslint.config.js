@@ -38,7 +38,8 @@ const nativeOnlyPackages = [
 
 function restrictDirectories(directories) {
   return {
-    regex: `^(\\.\\./)+(${directories.join('|')})(/|$)(?!$)`,
+    // Any layer may import the route types.
+    regex: `^(\\.\\./)+(${directories.join('|')})/(?!routes$)`,
     message: 'Imports run one way: see docs/architecture.md.',
   };
 }

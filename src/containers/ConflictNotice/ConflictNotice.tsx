@@ -1,0 +1,3 @@
+export function ConflictNotice(_props: { licenseId?: string }) {
+  return null;
+}

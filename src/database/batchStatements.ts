@@ -1,0 +1,22 @@
+import { chunk } from 'es-toolkit/array';
+import type { SqlValue, Transaction } from '../services/Database';
+
+const ROWS_PER_STATEMENT = 500;
+
+/** Matches a column against one parameter that holds a JSON array. */
+export const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
+
+/** `insertClause` is an INSERT statement up to, and without, VALUES. */
+export async function insertRows(
+  transaction: Transaction,
+  insertClause: string,
+  rows: readonly SqlValue[][],
+): Promise<void> {
+  const placeholders = `(${rows[0]?.map(() => '?').join()})`;
+  for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
+    await transaction.execute(
+      `${insertClause} VALUES ${batch.map(() => placeholders).join()}`,
+      ([] as SqlValue[]).concat(...batch),
+    );
+  }
+}

@@ -1,0 +1,109 @@
+import type { Library, RecordPayloads, RecordType } from '../domain/records';
+import type { Transaction } from '../services/Database';
+import { IN_JSON_ARRAY, insertRows } from './batchStatements';
+
+export interface RecordKey {
+  type: RecordType;
+  id: string;
+}
+
+export interface StoredRecord extends RecordKey {
+  updatedAt: number;
+  versionId: string;
+  /** Newest first. */
+  ancestorVersionIds: string[];
+  /** JSON text, or null for a tombstone. */
+  payload: string | null;
+  /** On a tombstone: every device drops the license's revisions. */
+  purged: boolean;
+  /** The server's tag for the last version seen there. */
+  changeTag: string | null;
+}
+
+type RecordRow = Omit<StoredRecord, 'ancestorVersionIds' | 'purged'> & {
+  ancestorVersionIds: string;
+  purged: number;
+};
+
+const COLUMNS =
+  'type, id, updatedAt, versionId, ancestorVersionIds, payload, purged, changeTag';
+
+function toStoredRecord(row: RecordRow): StoredRecord {
+  return {
+    ...row,
+    ancestorVersionIds: JSON.parse(row.ancestorVersionIds),
+    purged: row.purged === 1,
+  };
+}
+
+/** Returns a lookup over the stored records, tombstones included, of `keys`. */
+export async function findRecords(
+  transaction: Transaction,
+  keys: readonly RecordKey[],
+): Promise<(key: RecordKey) => StoredRecord | undefined> {
+  const recordsByType = new Map<RecordType, Map<string, StoredRecord>>();
+  for (const type of new Set(keys.map(key => key.type))) {
+    const ids = keys.filter(key => key.type === type).map(key => key.id);
+    const rows = await transaction.execute<RecordRow>(
+      `SELECT ${COLUMNS} FROM records WHERE type = ? AND id ${IN_JSON_ARRAY}`,
+      [type, JSON.stringify(ids)],
+    );
+    recordsByType.set(
+      type,
+      new Map(rows.map(row => [row.id, toStoredRecord(row)])),
+    );
+  }
+  return ({ type, id }) => recordsByType.get(type)?.get(id);
+}
+
+export async function listLiveRecords(
+  transaction: Transaction,
+): Promise<StoredRecord[]> {
+  const rows = await transaction.execute<RecordRow>(
+    `SELECT ${COLUMNS} FROM records WHERE deleted = 0`,
+  );
+  return rows.map(toStoredRecord);
+}
+
+/** Returns the live payloads of `type`: those with `ids`, or else all. */
+export async function findPayloads<Type extends RecordType>(
+  transaction: Transaction,
+  type: Type,
+  ids?: readonly string[],
+): Promise<RecordPayloads[Type][]> {
+  const sql = 'SELECT payload FROM records WHERE type = ? AND deleted = 0';
+  const rows = await transaction.execute<{ payload: string }>(
+    ids ? `${sql} AND id ${IN_JSON_ARRAY}` : sql,
+    ids ? [type, JSON.stringify(ids)] : [type],
+  );
+  return rows.map(row => JSON.parse(row.payload));
+}
+
+export async function loadLibrary(transaction: Transaction): Promise<Library> {
+  return {
+    license: await findPayloads(transaction, 'license'),
+    category: await findPayloads(transaction, 'category'),
+    licenseAccess: await findPayloads(transaction, 'licenseAccess'),
+  };
+}
+
+export function putRecords(
+  transaction: Transaction,
+  records: readonly StoredRecord[],
+): Promise<void> {
+  return insertRows(
+    transaction,
+    `INSERT OR REPLACE INTO records (${COLUMNS}, deleted)`,
+    records.map(record => [
+      record.type,
+      record.id,
+      record.updatedAt,
+      record.versionId,
+      JSON.stringify(record.ancestorVersionIds),
+      record.payload,
+      Number(record.purged),
+      record.changeTag,
+      Number(record.payload === null),
+    ]),
+  );
+}

@@ -1,0 +1,59 @@
+import { REVISION_RETENTION_DAYS } from '../domain/limits';
+import type { Transaction } from '../services/Database';
+import { IN_JSON_ARRAY, insertRows } from './batchStatements';
+
+export type RevisionReason = 'edit' | 'sync' | 'conflict' | 'delete';
+
+export const REVISION_RETENTION_MS = REVISION_RETENTION_DAYS * 86_400_000;
+
+/** A version of a license that was replaced or deleted. */
+export interface NewRevision {
+  licenseId: string;
+  versionId: string;
+  updatedAt: number;
+  payload: string;
+  reason: RevisionReason;
+}
+
+export function insertRevisions(
+  transaction: Transaction,
+  revisions: readonly NewRevision[],
+  storedAt: number,
+): Promise<void> {
+  return insertRows(
+    transaction,
+    'INSERT INTO license_revisions (licenseId, versionId, updatedAt, payload, reason, storedAt)',
+    revisions.map(revision => [
+      revision.licenseId,
+      revision.versionId,
+      revision.updatedAt,
+      revision.payload,
+      revision.reason,
+      storedAt,
+    ]),
+  );
+}
+
+export async function deleteLicenseRevisions(
+  transaction: Transaction,
+  licenseIds: readonly string[],
+): Promise<void> {
+  if (licenseIds.length > 0) {
+    await transaction.execute(
+      `DELETE FROM license_revisions WHERE licenseId ${IN_JSON_ARRAY}`,
+      [JSON.stringify(licenseIds)],
+    );
+  }
+}
+
+/** A conflict's retention starts at its review, so an unseen one stays. */
+export async function deleteExpiredRevisions(
+  transaction: Transaction,
+  nowMs: number,
+): Promise<void> {
+  await transaction.execute(
+    `DELETE FROM license_revisions
+     WHERE IIF(reason = 'conflict', reviewedAt, storedAt) < ?`,
+    [nowMs - REVISION_RETENTION_MS],
+  );
+}

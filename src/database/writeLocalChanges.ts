@@ -1,0 +1,106 @@
+import { CodedError } from '../domain/errors';
+import { isWithinLicenseSize, MAX_LICENSE_BYTES } from '../domain/limits';
+import type { RecordChange } from '../domain/records';
+import type { Transaction } from '../services/Database';
+import type { Services } from '../services/Services';
+import { queueRecords } from './outboxRepository';
+import { findRecords, putRecords, type StoredRecord } from './recordRepository';
+import {
+  deleteLicenseRevisions,
+  insertRevisions,
+  type NewRevision,
+  type RevisionReason,
+} from './revisionRepository';
+
+export const MAX_ANCESTOR_COUNT = 32;
+
+export type LocalChange = RecordChange & {
+  /** The replaced version holds a change that the user has not seen. */
+  isConflict?: boolean;
+  /** With a null payload: delete permanently, revisions included. */
+  purged?: boolean;
+  /** From a backup, so that it cannot beat newer edits in the cloud. */
+  updatedAt?: number;
+};
+
+function serializePayload({ id, payload }: LocalChange): string | null {
+  const json = payload && JSON.stringify(payload);
+  if (json && !isWithinLicenseSize(json)) {
+    throw new CodedError(
+      'licenseTooLarge',
+      `The payload of record ${id} exceeds ${MAX_LICENSE_BYTES} bytes`,
+    );
+  }
+  return json;
+}
+
+function getRevisionReason(change: LocalChange): RevisionReason {
+  if (change.payload === null) {
+    return 'delete';
+  }
+  return change.isConflict ? 'conflict' : 'edit';
+}
+
+/**
+ * The only writer of local changes: stores each record, the license version
+ * that it replaces and its outbox entry. `changes` must be valid and name each
+ * record once. Resolves to the changes that made a difference.
+ */
+export async function writeLocalChanges(
+  transaction: Transaction,
+  changes: readonly LocalChange[],
+  { clock, createUuid }: Pick<Services, 'clock' | 'createUuid'>,
+): Promise<LocalChange[]> {
+  const nowMs = clock.getTimeMs();
+  const findRecord = await findRecords(transaction, changes);
+  const writtenChanges: LocalChange[] = [];
+  const records: StoredRecord[] = [];
+  const revisions: NewRevision[] = [];
+
+  for (const change of changes) {
+    const previous = findRecord(change);
+    const payload = serializePayload(change);
+    const purged = change.purged ?? false;
+    const isNewlyPurged = purged && previous?.purged === false;
+    if (payload === (previous?.payload ?? null) && !isNewlyPurged) {
+      continue;
+    }
+    writtenChanges.push(change);
+    records.push({
+      type: change.type,
+      id: change.id,
+      updatedAt: Math.max(
+        change.updatedAt ?? nowMs,
+        previous ? previous.updatedAt + 1 : 0,
+      ),
+      versionId: createUuid(),
+      ancestorVersionIds: previous
+        ? [previous.versionId, ...previous.ancestorVersionIds].slice(
+            0,
+            MAX_ANCESTOR_COUNT,
+          )
+        : [],
+      payload,
+      purged,
+      changeTag: previous?.changeTag ?? null,
+    });
+    if (change.type === 'license' && previous?.payload) {
+      revisions.push({
+        licenseId: change.id,
+        versionId: previous.versionId,
+        updatedAt: previous.updatedAt,
+        payload: previous.payload,
+        reason: getRevisionReason(change),
+      });
+    }
+  }
+
+  await putRecords(transaction, records);
+  await insertRevisions(transaction, revisions, nowMs);
+  await deleteLicenseRevisions(
+    transaction,
+    records.filter(record => record.purged).map(record => record.id),
+  );
+  await queueRecords(transaction, records, nowMs);
+  return writtenChanges;
+}

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { categorySchema, type Category } from './category';
+import { idSchema } from './id';
+import { licenseSchema, type License } from './license';
+
+/** Separate from the license, so that opening one is not an edit of it. */
+const licenseAccessSchema = z.object({
+  /** The id of the license. */
+  id: idSchema,
+  lastOpenedAt: z.iso.datetime(),
+});
+
+export type LicenseAccess = z.infer<typeof licenseAccessSchema>;
+
+export interface RecordPayloads {
+  license: License;
+  category: Category;
+  licenseAccess: LicenseAccess;
+}
+
+export type RecordType = keyof RecordPayloads;
+
+export const payloadSchemas = {
+  license: licenseSchema,
+  category: categorySchema,
+  licenseAccess: licenseAccessSchema,
+} satisfies Record<RecordType, z.ZodType>;
+
+/** The new content of one record. A null payload deletes it. */
+export type RecordChange = {
+  [Type in RecordType]: {
+    type: Type;
+    id: string;
+    payload: RecordPayloads[Type] | null;
+  };
+}[RecordType];
+
+/** The live payloads of each record type. */
+export type Library = { [Type in RecordType]: RecordPayloads[Type][] };

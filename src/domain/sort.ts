@@ -1,0 +1,60 @@
+import type { CalendarDate } from './calendarDate';
+import type { License } from './license';
+import { getCurrentExpiryDate } from './renewal';
+
+export const SORT_ORDERS = ['name', 'expiry', 'purchaseDate'] as const;
+
+export type SortOrder = (typeof SORT_ORDERS)[number];
+
+/** Sorts in natural order: `Editor 2` precedes `Editor 10`. */
+export function sortByName(
+  licenses: readonly License[],
+  locale: string,
+): License[] {
+  const { compare } = new Intl.Collator(locale, { numeric: true });
+  return [...licenses].sort((left, right) => compare(left.name, right.name));
+}
+
+/** Licenses with equal dates keep their order; those without come last. */
+function sortByDate(
+  licenses: readonly License[],
+  getDate: (license: License) => CalendarDate | null,
+  direction: 'ascending' | 'descending',
+): License[] {
+  const licensesByDate = new Map<CalendarDate | null, License[]>();
+  for (const license of licenses) {
+    const date = getDate(license);
+    const group = licensesByDate.get(date) ?? [];
+    group.push(license);
+    licensesByDate.set(date, group);
+  }
+  const dates = [...licensesByDate.keys()].filter(date => date !== null).sort();
+  if (direction === 'descending') {
+    dates.reverse();
+  }
+  return [...dates, null].flatMap(date => licensesByDate.get(date) ?? []);
+}
+
+/** The earliest expiry and the latest purchase come first. */
+export function applySortOrder(
+  licensesByName: readonly License[],
+  sortOrder: SortOrder,
+  today: CalendarDate,
+): readonly License[] {
+  switch (sortOrder) {
+    case 'name':
+      return licensesByName;
+    case 'expiry':
+      return sortByDate(
+        licensesByName,
+        license => getCurrentExpiryDate(license, today),
+        'ascending',
+      );
+    case 'purchaseDate':
+      return sortByDate(
+        licensesByName,
+        license => license.purchaseDate,
+        'descending',
+      );
+  }
+}

@@ -1,0 +1,57 @@
+import { migrateDatabase } from '../../database/migrations';
+import { loadLibrary } from '../../database/recordRepository';
+import { getErrorCode } from '../../domain/errors';
+import { cleanUpStorage } from '../../files/cleanUpStorage';
+import type { BackgroundTask } from '../listeners';
+import { libraryLoaded } from '../slices/librarySlice';
+import { launchStatusChanged } from '../slices/sessionSlice';
+import type { AppThunk } from '../store';
+import { startHistoryUpdates } from './history';
+import { initializeLock, startAutoLock } from './lock';
+import { startReminders } from './reminders';
+import { loadSettings } from './settings';
+import { startSync } from './sync';
+
+/** A failure leaves the stored data untouched, and shows in `launchStatus`. */
+export function launchApp(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, services) => {
+    const { database, logger } = services;
+    dispatch(launchStatusChanged('loading'));
+    try {
+      await dispatch(loadSettings());
+      await dispatch(initializeLock());
+      await migrateDatabase(database);
+      dispatch(libraryLoaded(await database.runTransaction(loadLibrary)));
+    } catch (error) {
+      const errorCode = getErrorCode(error);
+      logger.logError({ operation: 'launchApp', errorCode });
+      dispatch(
+        launchStatusChanged(
+          errorCode === 'databaseTooNew' ? errorCode : 'failed',
+        ),
+      );
+      return;
+    }
+    // Awaited, so that it never sees a file that an open editor has staged.
+    await cleanUpStorage(services).catch(error =>
+      logger.logError({
+        operation: 'cleanUpStorage',
+        errorCode: getErrorCode(error),
+      }),
+    );
+    dispatch(launchStatusChanged('ready'));
+  };
+}
+
+/** Call once the launch is ready. */
+export function startBackgroundTasks(): BackgroundTask {
+  return dispatch => {
+    const stopFunctions = [
+      dispatch(startAutoLock()),
+      dispatch(startHistoryUpdates()),
+      dispatch(startReminders()),
+      dispatch(startSync()),
+    ];
+    return () => stopFunctions.forEach(stopTask => stopTask());
+  };
+}

@@ -1,0 +1,67 @@
+import { findPayloads } from '../../database/recordRepository';
+import { assertValidLicense, type License } from '../../domain/license';
+import { applyLicenseEdit, type LicenseEdit } from '../../domain/licenseEdit';
+import { selectAccessesNewestFirst } from '../selectors/library';
+import { selectToday } from '../selectors/session';
+import type { AppThunk } from '../store';
+import { commitLocalChanges } from './commitLocalChanges';
+
+/** Creates or edits a license, and brings back one deleted in the meantime. */
+export function saveLicense(edit: LicenseEdit): AppThunk<Promise<void>> {
+  return (dispatch, getState) =>
+    dispatch(
+      commitLocalChanges(async transaction => {
+        const { id } = edit.edited;
+        const [current = edit.baseline] = await findPayloads(
+          transaction,
+          'license',
+          [id],
+        );
+        const { license, isConflict } = applyLicenseEdit(
+          current,
+          edit,
+          selectToday(getState()),
+        );
+        assertValidLicense(license);
+        return [{ type: 'license', id, payload: license, isConflict }];
+      }),
+    );
+}
+
+/** Sets fields on the live licenses of `licenseIds`. They must stay valid. */
+export function updateLicenses(
+  licenseIds: readonly string[],
+  getFields: (license: License) => Partial<License>,
+): AppThunk<Promise<void>> {
+  return commitLocalChanges(async transaction => {
+    const licenses = await findPayloads(transaction, 'license', licenseIds);
+    return licenses.map(license => ({
+      type: 'license',
+      id: license.id,
+      payload: { ...license, ...getFields(license) },
+    }));
+  });
+}
+
+export function deleteLicenses(
+  licenseIds: readonly string[],
+): AppThunk<Promise<void>> {
+  return commitLocalChanges(() =>
+    licenseIds.map(id => ({ type: 'license', id, payload: null })),
+  );
+}
+
+export function recordLicenseAccess(id: string): AppThunk<Promise<void>> {
+  return (dispatch, getState, { clock }) => {
+    // Another device's clock may be ahead, and this view must still be first.
+    const [latest] = selectAccessesNewestFirst(getState());
+    const timeMs = Math.max(
+      clock.getTimeMs(),
+      latest ? Date.parse(latest.lastOpenedAt) + 1 : 0,
+    );
+    const payload = { id, lastOpenedAt: new Date(timeMs).toISOString() };
+    return dispatch(
+      commitLocalChanges(() => [{ type: 'licenseAccess', id, payload }]),
+    );
+  };
+}

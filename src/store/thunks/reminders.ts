@@ -1,0 +1,5 @@
+import type { BackgroundTask } from '../listeners';
+
+export function startReminders(): BackgroundTask {
+  return () => () => undefined;
+}
