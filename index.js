@@ -1,0 +1,17 @@
+// Hermes has no Intl.PluralRules, which i18next needs before it initializes.
+import 'intl-pluralrules';
+// Installs TextDecoder.
+import 'expo';
+import { createElement } from 'react';
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativeServices } from './src/services/native/createNativeServices';
+
+const services = createNativeServices();
+
+function Root() {
+  return createElement(App, { services });
+}
+
+AppRegistry.registerComponent(appName, () => Root);
