@@ -1,0 +1,37 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../../src/App';
+import { seedSampleLibrary } from '../sample/seedSampleLibrary';
+import { createPreviewServices } from './createPreviewServices';
+import { createSampleIcon } from './createSampleIcon';
+import { loadFonts } from './loadFonts';
+
+async function startPreview() {
+  const parameters = new URLSearchParams(location.search);
+  const sampleCount = Number(parameters.get('sample') ?? 0);
+  if (!Number.isInteger(sampleCount) || sampleCount < 0) {
+    throw new Error(`sample=${parameters.get('sample')} is not a count`);
+  }
+  document.body.classList.toggle('phone-insets', parameters.has('insets'));
+
+  const libraryName = sampleCount > 0 ? `sample-${sampleCount}` : 'library';
+  const services = await createPreviewServices(
+    libraryName,
+    parameters.has('mac'),
+  );
+  const seededKey = `${libraryName}/isSeeded`;
+  if (sampleCount > 0 && !localStorage.getItem(seededKey)) {
+    await seedSampleLibrary(services, sampleCount, createSampleIcon);
+    localStorage.setItem(seededKey, 'true');
+  }
+
+  await loadFonts();
+  Object.assign(window, { keyfolioServices: services });
+  createRoot(document.getElementById('root')!).render(
+    <App services={services} />,
+  );
+}
+
+startPreview().catch(error => {
+  console.error(error);
+  document.body.textContent = `The preview did not start: ${error.message}`;
+});

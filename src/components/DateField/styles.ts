@@ -1,0 +1,10 @@
+import { createThemedStyles } from '../../styles/createThemedStyles';
+
+export const useStyles = createThemedStyles(({ spacing }) => ({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+}));

@@ -1,0 +1,36 @@
+import { useContext, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { useTheme } from '../../styles/ThemeContext';
+import { ActivityContext } from '../ActivityContext';
+import { useStyles } from './styles';
+
+export interface BareInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+/** A themed input without a border, which reports typing as activity. */
+export function BareInput({
+  style,
+  onChangeText,
+  ...inputProps
+}: BareInputProps) {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const reportActivity = useContext(ActivityContext);
+
+  function handleChangeText(text: string) {
+    reportActivity();
+    onChangeText?.(text);
+  }
+
+  return (
+    <TextInput
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={colors.secondaryText}
+      {...inputProps}
+      onChangeText={handleChangeText}
+      style={[styles.input, style]}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { createThemedStyles } from '../../styles/createThemedStyles';
+
+export const useStyles = createThemedStyles(
+  ({ colors, fonts, sizes, spacing, typography }) => ({
+    // No lineHeight: iOS misplaces the text of a single-line input that has one.
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: sizes.touchTarget,
+      paddingHorizontal: spacing.md,
+      fontFamily: fonts.regular,
+      fontSize: typography.input.fontSize,
+      color: colors.text,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+    },
+    multiline: {
+      maxHeight: 280,
+      paddingTop: spacing.md,
+      paddingBottom: spacing.md,
+    },
+    mono: { fontFamily: fonts.mono, fontSize: typography.mono.fontSize },
+    tall: { minHeight: 104 },
+  }),
+);
