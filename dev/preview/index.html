@@ -41,6 +41,7 @@
         width: 27px !important;
         height: 27px !important;
         margin-left: 2px !important;
+        margin-top: 2px;
         background-color: white !important;
       }
       div:has(> input[role='switch']:checked) > :nth-child(2) {

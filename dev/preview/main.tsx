@@ -1,4 +1,4 @@
-import { createRoot } from 'react-dom/client';
+import { AppRegistry } from 'react-native';
 import { App } from '../../src/App';
 import { seedSampleLibrary } from '../sample/seedSampleLibrary';
 import { createPreviewServices } from './createPreviewServices';
@@ -26,9 +26,11 @@ async function startPreview() {
 
   await loadFonts();
   Object.assign(window, { keyfolioServices: services });
-  createRoot(document.getElementById('root')!).render(
-    <App services={services} />,
-  );
+  AppRegistry.registerComponent('Keyfolio', () => App);
+  AppRegistry.runApplication('Keyfolio', {
+    rootTag: document.getElementById('root'),
+    initialProps: { services },
+  });
 }
 
 startPreview().catch(error => {

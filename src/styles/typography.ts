@@ -6,6 +6,7 @@ export const fonts = {
   medium: 'Commissioner-Medium',
   semiBold: 'Commissioner-SemiBold',
   bold: 'Commissioner-Bold',
+  /** The file must have no ligatures: iOS offers no style that disables them. */
   mono: 'JetBrainsMono-Regular',
 };
 

@@ -4,7 +4,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { styles } from './styles';
 
 const vectors = {
-  toUpperRight: { x1: 0, y1: 0.8, x2: 1, y2: 0.2 },
+  toUpperRight: { x1: 0, y1: 0.9, x2: 1.1, y2: 0.1 },
   toLowerRight: { x1: 0, y1: 0, x2: 1, y2: 1 },
   toLowerLeft: { x1: 0.85, y1: 0, x2: 0.15, y2: 1 },
 };
