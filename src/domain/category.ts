@@ -66,3 +66,13 @@ export function buildNextCategory(
     sortIndex: lastSortIndex + 1,
   };
 }
+
+export function findCategoryNameError(
+  name: string,
+  otherCategories: readonly Category[],
+): 'nameRequired' | 'nameTooLong' | 'nameTaken' | null {
+  if (!categorySchema.shape.name.safeParse(name).success) {
+    return name === '' ? 'nameRequired' : 'nameTooLong';
+  }
+  return findCategoryByName(otherCategories, name) ? 'nameTaken' : null;
+}

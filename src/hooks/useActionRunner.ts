@@ -20,7 +20,7 @@ export function useActionRunner() {
         return true;
       } catch (error) {
         logger.logError({ operation, errorCode: getErrorCode(error) });
-        showToast({ message: t('shell.actionFailed'), tone: 'error' });
+        showToast({ message: t('shell.actionFailed'), tone: 'danger' });
         return false;
       }
     },

@@ -1,5 +1,97 @@
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText/AppText';
+import { Button } from '../../components/Button/Button';
+import { Card } from '../../components/Card/Card';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { ScrollScreen } from '../../components/ScrollScreen/ScrollScreen';
+import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
+import { ConflictNotice } from '../../containers/ConflictNotice/ConflictNotice';
+import { FileRow } from '../../containers/FileRow/FileRow';
+import { toCalendarDate } from '../../domain/calendarDate';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormatters } from '../../i18n/useFormatters';
 import type { ScreenProps } from '../../navigation/routes';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectLicense } from '../../store/selectors/library';
+import { recordLicenseAccess } from '../../store/thunks/licenses';
+import { CustomFieldSection } from './CustomFieldSection';
+import { DetailHeader } from './DetailHeader';
+import { KeySection } from './KeySection';
+import { PurchaseSection } from './PurchaseSection';
+import { RegistrationSection } from './RegistrationSection';
+import { RenewButton } from './RenewButton';
+import { StatusCards } from './StatusCards';
+import { useStyles } from './styles';
 
-export function Detail(_props: ScreenProps<'Detail'>) {
-  return null;
+export function Detail({ navigation, route }: ScreenProps<'Detail'>) {
+  const { licenseId } = route.params;
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { openRoute } = useAppNavigation();
+  const license = useAppSelector(state => selectLicense(state, licenseId));
+
+  useEffect(() => {
+    dispatch(recordLicenseAccess(licenseId));
+  }, [dispatch, licenseId]);
+
+  if (!license) {
+    return (
+      <ScrollScreen header={<ScreenHeader onBack={navigation.goBack} />}>
+        <EmptyState
+          icon={faTrash}
+          tone="neutral"
+          title={t('detail.deleted.title')}
+          message={t('detail.deleted.message')}
+          actions={
+            <Button
+              label={t('shell.destinations.RecentlyDeleted')}
+              variant="secondary"
+              onPress={() => openRoute('RecentlyDeleted')}
+            />
+          }
+        />
+      </ScrollScreen>
+    );
+  }
+
+  return (
+    <ScrollScreen
+      header={<DetailHeader license={license} onBack={navigation.goBack} />}>
+      <ConflictNotice licenseId={licenseId} />
+      <StatusCards license={license} />
+      <RenewButton license={license} />
+      <KeySection license={license} />
+      <RegistrationSection license={license} />
+      <PurchaseSection license={license} />
+      <CustomFieldSection fields={license.customFields} />
+      {license.attachments.length > 0 && (
+        <>
+          <SectionHeader title={t('fields.attachments')} />
+          <Card hasSeparators>
+            {license.attachments.map(file => (
+              <FileRow key={file.assetId} file={file} />
+            ))}
+          </Card>
+        </>
+      )}
+      {license.notes && (
+        <>
+          <SectionHeader title={t('fields.notes')} />
+          <Card>
+            <AppText selectable>{license.notes}</AppText>
+          </Card>
+        </>
+      )}
+      <AppText variant="caption" tone="secondary" style={styles.footnote}>
+        {t('detail.addedOn', {
+          date: formatDate(toCalendarDate(Date.parse(license.createdAt))),
+        })}
+      </AppText>
+    </ScrollScreen>
+  );
 }

@@ -6,6 +6,9 @@ const RECENT_LICENSE_COUNT = 10;
 /** In no particular order. */
 export const selectLicenses = (state: RootState) => state.library.license;
 
+export const selectIsLibraryEmpty = (state: RootState) =>
+  selectLicenses(state).length === 0;
+
 export const selectLicensesById = createSelector(
   [selectLicenses],
   licenses => new Map(licenses.map(license => [license.id, license])),

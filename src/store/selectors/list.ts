@@ -19,6 +19,9 @@ export const selectScope = (state: RootState) => state.list.scope;
 export const selectIsBulkMode = (state: RootState) =>
   state.list.checkedIds !== null;
 
+export const selectIsListNarrowed = (state: RootState) =>
+  state.list.query !== '' || state.list.scope.kind !== 'all';
+
 export const selectLicensesByName = createSelector(
   [selectLicenses, selectLocale],
   sortByName,

@@ -1,6 +1,8 @@
 import { findPayloads } from '../../database/recordRepository';
+import { getErrorCode } from '../../domain/errors';
 import { assertValidLicense, type License } from '../../domain/license';
 import { applyLicenseEdit, type LicenseEdit } from '../../domain/licenseEdit';
+import type { RenewalFields } from '../../domain/renewal';
 import { selectAccessesNewestFirst } from '../selectors/library';
 import { selectToday } from '../selectors/session';
 import type { AppThunk } from '../store';
@@ -51,8 +53,22 @@ export function deleteLicenses(
   );
 }
 
+/** Leaves an expiry that is no longer `expected` alone, since it is newer. */
+export function replaceExpiry(
+  licenseId: string,
+  expected: RenewalFields,
+  { expiryDate, renewalAnchorDay }: RenewalFields,
+): AppThunk<Promise<void>> {
+  return updateLicenses([licenseId], license =>
+    license.expiryDate === expected.expiryDate
+      ? { expiryDate, renewalAnchorDay }
+      : {},
+  );
+}
+
+/** A failure is only logged: it must not keep the user from reading a key. */
 export function recordLicenseAccess(id: string): AppThunk<Promise<void>> {
-  return (dispatch, getState, { clock }) => {
+  return (dispatch, getState, { clock, logger }) => {
     // Another device's clock may be ahead, and this view must still be first.
     const [latest] = selectAccessesNewestFirst(getState());
     const timeMs = Math.max(
@@ -62,6 +78,12 @@ export function recordLicenseAccess(id: string): AppThunk<Promise<void>> {
     const payload = { id, lastOpenedAt: new Date(timeMs).toISOString() };
     return dispatch(
       commitLocalChanges(() => [{ type: 'licenseAccess', id, payload }]),
+    ).catch(error =>
+      logger.logError({
+        operation: 'recordLicenseAccess',
+        errorCode: getErrorCode(error),
+        recordId: id,
+      }),
     );
   };
 }
