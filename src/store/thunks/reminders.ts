@@ -1,5 +1,124 @@
-import type { BackgroundTask } from '../listeners';
+import { getErrorCode } from '../../domain/errors';
+import { createCoalescedRunner } from '../../reminders/createCoalescedRunner';
+import {
+  updateReminders,
+  type ReminderInput,
+} from '../../reminders/updateReminders';
+import { subscribeToActions, type BackgroundTask } from '../listeners';
+import { selectLicenses } from '../selectors/library';
+import { selectLicensesByName } from '../selectors/list';
+import { selectIsLocked } from '../selectors/lock';
+import { selectLocale, selectStatusThresholds } from '../selectors/session';
+import {
+  permissionStatusRead,
+  schedulingFailed,
+  schedulingSucceeded,
+} from '../slices/remindersSlice';
+import type { AppThunk, RootState } from '../store';
 
+/** Keeps planning out of the save and the screen transition that follows it. */
+export const LICENSE_CHANGE_DELAY_MS = 500;
+
+const selectLockEnabled = (state: RootState) => state.settings.lockEnabled;
+
+function selectReminderInput(state: RootState): ReminderInput {
+  const { expiryLeadDays, updateLeadDays, lockEnabled } = state.settings;
+  return {
+    licenses: selectLicensesByName(state),
+    leadDays: { expiry: expiryLeadDays, updates: updateLeadDays },
+    locale: selectLocale(state),
+    lockEnabled,
+  };
+}
+
+function subscribeToSelectors(
+  selectors: ((state: RootState) => unknown)[],
+  effect: () => void,
+): BackgroundTask {
+  return subscribeToActions(
+    (_action, state, previousState) =>
+      selectors.some(select => select(previousState) !== select(state)),
+    effect,
+  );
+}
+
+/** Schedules the reminders, and asks for permission once there is one. */
+function scheduleReminders(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, services) => {
+    const status = await services.reminders.getPermissionStatus();
+    dispatch(permissionStatusRead(status));
+    const hasReminders = await updateReminders(
+      services,
+      selectReminderInput(getState()),
+      status === 'granted',
+    );
+    // On the lock screen, the prompt would compete with the biometric prompt.
+    const canPrompt = status === 'notDetermined' && !selectIsLocked(getState());
+    if (hasReminders && canPrompt) {
+      const answer = await services.reminders.requestPermission();
+      dispatch(permissionStatusRead(answer));
+      if (answer === 'granted') {
+        await updateReminders(services, selectReminderInput(getState()), true);
+      }
+    }
+  };
+}
+
+/** Keeps the system's notifications in step with the library and settings. */
 export function startReminders(): BackgroundTask {
-  return () => () => undefined;
+  return (dispatch, getState, { appLifecycle, clock, logger, reminders }) => {
+    let mayHaveDeliveredNames = !selectLockEnabled(getState());
+    let cancelDelayedRun: (() => void) | undefined;
+
+    async function runUpdate() {
+      const lockEnabled = selectLockEnabled(getState());
+      mayHaveDeliveredNames ||= !lockEnabled;
+      try {
+        if (lockEnabled && mayHaveDeliveredNames) {
+          await reminders.clearDeliveredReminders();
+        }
+        await dispatch(scheduleReminders());
+        mayHaveDeliveredNames = !lockEnabled;
+        dispatch(schedulingSucceeded());
+      } catch (error) {
+        const errorCode = getErrorCode(error);
+        logger.logError({ operation: 'scheduleReminders', errorCode });
+        dispatch(schedulingFailed());
+      }
+    }
+
+    const requestRun = createCoalescedRunner(runUpdate);
+
+    function requestDelayedRun() {
+      cancelDelayedRun ??= clock.scheduleTimeout(() => {
+        cancelDelayedRun = undefined;
+        requestRun();
+      }, LICENSE_CHANGE_DELAY_MS);
+    }
+
+    const stopFunctions = [
+      dispatch(subscribeToSelectors([selectLicenses], requestDelayedRun)),
+      dispatch(
+        subscribeToSelectors(
+          // The thresholds change with the day and with either lead time.
+          [
+            selectStatusThresholds,
+            selectLocale,
+            selectLockEnabled,
+            selectIsLocked,
+          ],
+          requestRun,
+        ),
+      ),
+      // In the background, the app may be suspended before a delayed run.
+      appLifecycle.subscribeToState(state => {
+        if (state === 'foreground' || cancelDelayedRun) {
+          requestRun();
+        }
+      }),
+      () => cancelDelayedRun?.(),
+    ];
+    requestRun();
+    return () => stopFunctions.forEach(stopTask => stopTask());
+  };
 }

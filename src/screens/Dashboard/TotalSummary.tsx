@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText/AppText';
+import { Pill } from '../../components/Pill/Pill';
+import type { Currency } from '../../domain/money';
+import type { CurrencyTotal } from '../../domain/totals';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useStyles } from './styles';
+
+interface TotalSummaryProps {
+  totals: CurrencyTotal[];
+  /** Undefined when no license has a price. */
+  selectedTotal: CurrencyTotal | undefined;
+  onSelectCurrency: (currency: Currency) => void;
+}
+
+export function TotalSummary({
+  totals,
+  selectedTotal,
+  onSelectCurrency,
+}: TotalSummaryProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { formatAmount, formatMoney } = useFormatters();
+
+  if (!selectedTotal) {
+    return (
+      <View>
+        <AppText variant="heading">{t('dashboard.total.noPrices')}</AppText>
+        <AppText tone="gradientSecondary">
+          {t('dashboard.total.noPricesHint')}
+        </AppText>
+      </View>
+    );
+  }
+
+  const { amount, currency, licenses } = selectedTotal;
+  return (
+    <>
+      <View accessible>
+        <AppText variant="control" tone="gradientSecondary">
+          {t('dashboard.total.label', { currency })}
+        </AppText>
+        <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+          {formatMoney(amount, currency)}
+        </AppText>
+        <AppText variant="caption" tone="gradientSecondary">
+          {t('dashboard.total.basis', { count: licenses.length })}
+        </AppText>
+      </View>
+      {totals.length > 1 && (
+        <View style={styles.currencies}>
+          {totals.map(total => (
+            <Pill
+              key={total.currency}
+              label={t('dashboard.total.currencyAmount', {
+                currency: total.currency,
+                amount: formatAmount(total.amount, total.currency),
+              })}
+              variant="onGradient"
+              isSelected={total === selectedTotal}
+              onPress={() => onSelectCurrency(total.currency)}
+            />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { getColumnStyle } from '../../styles/getColumnStyle';
+
+export const useStyles = createThemedStyles(theme => {
+  const { colors, fonts, radii, sizes, spacing } = theme;
+  return {
+    screen: { flex: 1, backgroundColor: colors.background },
+    pinnedHeader: { position: 'absolute', top: 0, left: 0, right: 0 },
+    pinnedHeaderContent: { paddingBottom: spacing.md },
+    headerBarSlot: { minHeight: sizes.touchTarget },
+    currencies: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      columnGap: spacing.sm,
+      marginVertical: -spacing.xs,
+    },
+    content: {
+      ...getColumnStyle(theme),
+      maxWidth: sizes.wideMaxWidth,
+      gap: spacing.md,
+      paddingTop: spacing.lg,
+    },
+    columns: { flexDirection: 'row', gap: spacing.lg },
+    column: { gap: spacing.md },
+    halfWidth: { flex: 1 },
+
+    outlookRow: { flexDirection: 'row', gap: spacing.md },
+    outlookTarget: { flex: 1, borderRadius: radii.card },
+    outlookCard: { flexGrow: 1, gap: spacing.sm },
+    outlookFigure: { flex: 1 },
+
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    rowTitles: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.md,
+    },
+    paddedRow: {
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.md,
+      outlineOffset: -2,
+    },
+    // The amount wraps below the name when the name would get less than this.
+    rowName: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+    amount: { fontFamily: fonts.semiBold, fontVariant: ['tabular-nums'] },
+    footnote: { paddingHorizontal: spacing.xs },
+
+    donutWithLegend: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'center',
+      columnGap: spacing.xxl,
+      rowGap: spacing.lg,
+    },
+    legend: { flexGrow: 1, flexShrink: 1, flexBasis: 240, gap: spacing.sm },
+    mergedCategories: {
+      gap: spacing.sm,
+      marginLeft: spacing.xs,
+      paddingLeft: spacing.lg,
+      borderLeftWidth: 2,
+      borderLeftColor: colors.separator,
+    },
+    table: { gap: spacing.sm },
+    disclosure: {
+      minHeight: sizes.touchTarget,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.sm,
+      marginTop: -spacing.xs,
+      marginBottom: -spacing.sm,
+      borderRadius: radii.small,
+    },
+    disclosureLabel: { flexShrink: 1 },
+  };
+});
