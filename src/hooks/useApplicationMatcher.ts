@@ -1,0 +1,25 @@
+import { useEffect, useMemo, useState } from 'react';
+import { getErrorCode } from '../domain/errors';
+import {
+  createApplicationMatcher,
+  type ApplicationMatcher,
+} from '../files/applicationMatcher';
+import type { InstalledApplication } from '../services/InstalledApplications';
+import { useServices } from '../services/ServicesContext';
+
+/** The matcher finds nothing until the installed applications are listed. */
+export function useApplicationMatcher(): ApplicationMatcher {
+  const { installedApplications, logger } = useServices();
+  const [applications, setApplications] = useState<InstalledApplication[]>([]);
+
+  useEffect(() => {
+    installedApplications.listApplications().then(setApplications, error =>
+      logger.logError({
+        operation: 'listApplications',
+        errorCode: getErrorCode(error),
+      }),
+    );
+  }, [installedApplications, logger]);
+
+  return useMemo(() => createApplicationMatcher(applications), [applications]);
+}

@@ -1,0 +1,80 @@
+import { useEffect, useState } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText/AppText';
+import { LicenseIcon } from '../../components/LicenseIcon/LicenseIcon';
+import { Pill } from '../../components/Pill/Pill';
+import { getErrorCode } from '../../domain/errors';
+import type { LicenseForm } from '../../domain/licenseForm';
+import { stageIcon } from '../../files/stageFile';
+import { useActionRunner } from '../../hooks/useActionRunner';
+import { useApplicationMatcher } from '../../hooks/useApplicationMatcher';
+import { useServices } from '../../services/ServicesContext';
+import { useStyles } from './styles';
+
+/** Returns null until the icon of the application at `bundlePath` is ready. */
+function useApplicationIconPath(bundlePath: string | undefined) {
+  const { installedApplications, logger } = useServices();
+  const [iconPaths, setIconPaths] = useState<Record<string, string | null>>({});
+
+  useEffect(() => {
+    if (bundlePath) {
+      installedApplications.exportIcon(bundlePath).then(
+        path => setIconPaths(paths => ({ ...paths, [bundlePath]: path })),
+        error =>
+          logger.logError({
+            operation: 'exportIcon',
+            errorCode: getErrorCode(error),
+          }),
+      );
+    }
+  }, [bundlePath, installedApplications, logger]);
+
+  return (bundlePath && iconPaths[bundlePath]) || null;
+}
+
+/** Offers the icon of the installed application that the name matches. */
+export function IconSuggestion() {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const services = useServices();
+  const runAction = useActionRunner();
+  const { control, setValue } = useFormContext<LicenseForm>();
+  const [name, iconAssetId] = useWatch({
+    control,
+    name: ['name', 'iconAssetId'],
+  });
+  const findApplication = useApplicationMatcher();
+  const application = iconAssetId ? undefined : findApplication(name);
+  const iconPath = useApplicationIconPath(application?.bundlePath);
+
+  if (!application || !iconPath) {
+    return null;
+  }
+
+  const handleAccept = () =>
+    runAction('stageIcon', async () =>
+      setValue('iconAssetId', await stageIcon(services, iconPath), {
+        shouldDirty: true,
+      }),
+    );
+
+  return (
+    <View style={styles.suggestion}>
+      <LicenseIcon
+        name={application.name}
+        uri={services.fileStore.getFileUri(iconPath)}
+        size={32}
+      />
+      <AppText variant="control" tone="info" style={styles.suggestionText}>
+        {t('editor.icon.suggestion', { name: application.name })}
+      </AppText>
+      <Pill
+        label={t('editor.icon.useSuggestion')}
+        variant="primary"
+        onPress={handleAccept}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,107 @@
+import { StyleSheet } from 'react-native';
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { getColumnStyle } from '../../styles/getColumnStyle';
+
+export const useStyles = createThemedStyles(
+  ({ colors, radii, sizes, spacing, tones }) => ({
+    saveError: {
+      ...getColumnStyle({ sizes, spacing }),
+      paddingVertical: spacing.sm,
+    },
+    content: { paddingTop: spacing.sm },
+    inert: { pointerEvents: 'none' },
+
+    // Fields share a row while their bases fit, and stack otherwise.
+    row: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'flex-start',
+      gap: spacing.md,
+    },
+    narrowField: { flexGrow: 1, flexBasis: 90 },
+    mediumField: { flexGrow: 3, flexBasis: 160 },
+    halfField: { flexGrow: 1, flexBasis: 140 },
+    wideField: { flexGrow: 1, flexBasis: 250 },
+    fill: { flex: 1 },
+    bottomAligned: { alignSelf: 'flex-end' },
+    leftAligned: { alignItems: 'flex-start' },
+
+    nameRow: {
+      flexDirection: 'row',
+      alignItems: 'flex-start',
+      gap: spacing.md,
+    },
+    iconButton: { borderRadius: radii.card },
+    iconBadge: {
+      position: 'absolute',
+      right: -spacing.xs,
+      bottom: -spacing.xs,
+      padding: 6,
+      borderWidth: 2,
+      borderColor: colors.surface,
+      borderRadius: radii.round,
+      backgroundColor: colors.primary,
+    },
+    suggestion: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.md,
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.xs,
+      borderRadius: radii.control,
+      backgroundColor: tones.info.fill,
+    },
+    suggestionText: { flexGrow: 1, flexBasis: 100 },
+
+    cornerActions: {
+      position: 'absolute',
+      top: 0,
+      right: spacing.xs,
+      flexDirection: 'row',
+    },
+    entryWithActions: { paddingTop: spacing.xl },
+    sortableEntry: { paddingBottom: spacing.md },
+    sortableList: { marginBottom: -spacing.md },
+    switchRow: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
+
+    fileRow: {
+      flexDirection: 'row',
+      alignItems: 'flex-start',
+      gap: spacing.sm,
+    },
+    fileButton: {
+      minHeight: sizes.touchTarget + 2,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.md,
+      borderRadius: radii.control,
+      backgroundColor: colors.chip,
+    },
+    dropPrompt: {
+      alignItems: 'center',
+      gap: spacing.sm,
+      padding: spacing.lg,
+      borderWidth: 1,
+      borderStyle: 'dashed',
+      borderColor: colors.inputBorder,
+      borderRadius: radii.control,
+    },
+    centeredText: { textAlign: 'center' },
+    dropHighlight: {
+      ...StyleSheet.absoluteFill,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.xs,
+      borderWidth: 2,
+      borderStyle: 'dashed',
+      borderColor: tones.info.text,
+      borderRadius: radii.card,
+      backgroundColor: tones.info.fill,
+      opacity: 0.94,
+      pointerEvents: 'none',
+    },
+  }),
+);
