@@ -1,0 +1,5 @@
+import { createThemedStyles } from '../../styles/createThemedStyles';
+
+export const useStyles = createThemedStyles(({ spacing }) => ({
+  form: { gap: spacing.lg },
+}));

@@ -1,0 +1,6 @@
+import { createThemedStyles } from '../../styles/createThemedStyles';
+
+export const useStyles = createThemedStyles(({ spacing }) => ({
+  form: { gap: spacing.md },
+  biometricButton: { alignSelf: 'center' },
+}));

@@ -1,0 +1,45 @@
+export interface Notice {
+  name: string;
+  /** An SPDX expression. */
+  license: string;
+  text: string;
+}
+
+/** Most licenses share their paragraphs, so each is stored once. */
+export interface CompressedNotices {
+  paragraphs: string[];
+  notices: (Omit<Notice, 'text'> & { paragraphIndexes: number[] })[];
+}
+
+/** Joins hard-wrapped lines, so that the text reflows on any width. */
+function splitParagraphs(text: string): string[] {
+  return text
+    .trim()
+    .split(/\n\s*\n/)
+    .map(paragraph => paragraph.replace(/\s+/g, ' ').trim());
+}
+
+export function compressNotices(notices: readonly Notice[]): CompressedNotices {
+  const paragraphs = [
+    ...new Set(notices.flatMap(notice => splitParagraphs(notice.text))),
+  ];
+  return {
+    paragraphs,
+    notices: notices.map(({ text, ...notice }) => ({
+      ...notice,
+      paragraphIndexes: splitParagraphs(text).map(paragraph =>
+        paragraphs.indexOf(paragraph),
+      ),
+    })),
+  };
+}
+
+export function expandNotices({
+  paragraphs,
+  notices,
+}: CompressedNotices): Notice[] {
+  return notices.map(({ paragraphIndexes, ...notice }) => ({
+    ...notice,
+    text: paragraphIndexes.map(index => paragraphs[index]).join('\n\n'),
+  }));
+}

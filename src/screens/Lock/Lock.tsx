@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppMark } from '../../components/AppMark/AppMark';
+import { AppText } from '../../components/AppText/AppText';
+import { Gradient } from '../../components/Gradient/Gradient';
+import { PasswordCheck } from '../../containers/PasswordCheck/PasswordCheck';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { promptPendingChanged } from '../../store/slices/lockSlice';
+import { unlockApp } from '../../store/thunks/lock';
+import { useTheme } from '../../styles/ThemeContext';
+import { MissingPassword } from './MissingPassword';
+import { useStyles } from './styles';
+
+export function Lock() {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { gradients } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isPromptPending = useAppSelector(state => state.lock.isPromptPending);
+  const isHashMissing = useAppSelector(
+    state => state.lock.hashStatus === 'missing',
+  );
+
+  return (
+    <View aria-modal style={styles.screen}>
+      <Gradient colors={gradients.header} />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.scrollContent,
+            { paddingTop: insets.top, paddingBottom: insets.bottom },
+          ]}>
+          <View style={styles.spaceAbove} />
+          <View style={styles.column}>
+            <View style={styles.titles}>
+              <AppMark />
+              <AppText variant="heading" style={styles.title}>
+                {t(isHashMissing ? 'lock.missingPassword.title' : 'lock.title')}
+              </AppText>
+              <AppText tone="gradientSecondary" style={styles.subtitle}>
+                {t(
+                  isHashMissing
+                    ? 'lock.missingPassword.message'
+                    : 'lock.subtitle',
+                )}
+              </AppText>
+            </View>
+            {isHashMissing ? (
+              <MissingPassword />
+            ) : (
+              <PasswordCheck
+                submitLabel={t('lock.unlock')}
+                isPromptRequested={isPromptPending}
+                onPromptShown={() => dispatch(promptPendingChanged(false))}
+                onVerified={() => dispatch(unlockApp())}
+              />
+            )}
+          </View>
+          <View style={styles.spaceBelow} />
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
