@@ -4,7 +4,7 @@ import {
   useCallback,
   useContext,
   useEffect,
-  useEffectEvent,
+  useRef,
   useSyncExternalStore,
 } from 'react';
 import type { MenuCommand } from '../services/MenuCommands';
@@ -42,11 +42,17 @@ export function useMenuCommand(
 ): void {
   const registerCommand = useContext(MenuCommandContext);
   const isActive = useIsScreenFocused() && isEnabled;
-  const handleCommand = useEffectEvent(handler);
+  // In React 19.2, useEffectEvent keeps its first closure inside memo().
+  const latestHandler = useRef(handler);
 
+  useEffect(() => {
+    latestHandler.current = handler;
+  });
   useEffect(
     () =>
-      isActive ? registerCommand?.(command, () => handleCommand()) : undefined,
+      isActive
+        ? registerCommand?.(command, () => latestHandler.current())
+        : undefined,
     [command, isActive, registerCommand],
   );
 }

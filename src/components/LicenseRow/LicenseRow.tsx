@@ -85,7 +85,7 @@ export function LicenseRow({
               {version && (
                 <AppText
                   variant="caption"
-                  tone="secondary">{` ${version}`}</AppText>
+                  tone="secondary">{`  ${version}`}</AppText>
               )}
             </AppText>
           </View>

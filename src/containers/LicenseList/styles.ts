@@ -31,7 +31,8 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   strip: { gap: spacing.sm, paddingHorizontal: spacing.xl },
   recentTitle: { marginHorizontal: spacing.xl, marginVertical: spacing.sm },
   recentTile: {
-    width: 64,
+    width: 72,
+    marginHorizontal: -spacing.xs / 2,
     alignItems: 'center',
     gap: spacing.xs,
     borderRadius: radii.small,
