@@ -20,3 +20,14 @@ export async function insertRows(
     );
   }
 }
+
+/** Runs `sql`, whose only parameter is `values` as JSON, unless it is empty. */
+export async function executeForValues(
+  transaction: Transaction,
+  sql: string,
+  values: readonly unknown[],
+): Promise<void> {
+  if (values.length > 0) {
+    await transaction.execute(sql, [JSON.stringify(values)]);
+  }
+}

@@ -55,11 +55,10 @@ const MIGRATIONS: readonly (readonly string[])[] = [
     )`,
     'CREATE TABLE sync_state (key TEXT PRIMARY KEY, value TEXT NOT NULL)',
     `CREATE TABLE skipped_records (
-      type TEXT NOT NULL,
-      id TEXT NOT NULL,
-      changeTag TEXT NOT NULL,
+      id INTEGER PRIMARY KEY,
+      name TEXT NOT NULL,
       body TEXT NOT NULL,
-      PRIMARY KEY (type, id)
+      UNIQUE (name, body)
     )`,
   ],
 ];

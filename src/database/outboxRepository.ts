@@ -1,6 +1,10 @@
 import type { Transaction } from '../services/Database';
-import { insertRows } from './batchStatements';
-import type { StoredRecord } from './recordRepository';
+import { executeForValues, IN_JSON_ARRAY, insertRows } from './batchStatements';
+import type { RecordKey, StoredRecord } from './recordRepository';
+
+export interface OutboxEntry extends RecordKey {
+  entryId: number;
+}
 
 /**
  * A record has at most one entry, and queuing it again gives the entry a new
@@ -20,5 +24,49 @@ export function queueRecords(
       payload === null ? 'delete' : 'upsert',
       queuedAt,
     ]),
+  );
+}
+
+/** Returns the oldest first. */
+export function listOutboxEntries(
+  transaction: Transaction,
+): Promise<OutboxEntry[]> {
+  return transaction.execute<OutboxEntry>(
+    `SELECT id AS entryId, recordType AS type, recordId AS id FROM outbox
+     ORDER BY entryId`,
+  );
+}
+
+/** Leaves out recent views, which the user does not think of as changes. */
+export async function countWaitingChanges(
+  transaction: Transaction,
+): Promise<number> {
+  const [row] = await transaction.execute<{ entryCount: number }>(
+    `SELECT COUNT(*) AS entryCount FROM outbox
+     WHERE recordType != 'licenseAccess'`,
+  );
+  return row?.entryCount ?? 0;
+}
+
+export function acknowledgeEntries(
+  transaction: Transaction,
+  entries: readonly OutboxEntry[],
+): Promise<void> {
+  return executeForValues(
+    transaction,
+    `DELETE FROM outbox WHERE id ${IN_JSON_ARRAY}`,
+    entries.map(entry => entry.entryId),
+  );
+}
+
+export function dequeueRecords(
+  transaction: Transaction,
+  keys: readonly RecordKey[],
+): Promise<void> {
+  return executeForValues(
+    transaction,
+    `DELETE FROM outbox WHERE (recordType, recordId)
+     IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`,
+    keys.map(({ type, id }) => [type, id]),
   );
 }

@@ -1,6 +1,6 @@
 import type { Library, RecordPayloads, RecordType } from '../domain/records';
 import type { Transaction } from '../services/Database';
-import { IN_JSON_ARRAY, insertRows } from './batchStatements';
+import { executeForValues, IN_JSON_ARRAY, insertRows } from './batchStatements';
 
 export interface RecordKey {
   type: RecordType;
@@ -105,5 +105,18 @@ export function putRecords(
       record.changeTag,
       Number(record.payload === null),
     ]),
+  );
+}
+
+/** A key without a stored record is ignored. */
+export function updateChangeTags(
+  transaction: Transaction,
+  updates: readonly (RecordKey & Pick<StoredRecord, 'changeTag'>)[],
+): Promise<void> {
+  return executeForValues(
+    transaction,
+    `UPDATE records SET changeTag = item.value ->> 2 FROM json_each(?) AS item
+     WHERE records.type = item.value ->> 0 AND records.id = item.value ->> 1`,
+    updates.map(({ type, id, changeTag }) => [type, id, changeTag]),
   );
 }

@@ -1,6 +1,6 @@
 import { REVISION_RETENTION_DAYS } from '../domain/limits';
 import type { Transaction } from '../services/Database';
-import { IN_JSON_ARRAY, insertRows } from './batchStatements';
+import { executeForValues, IN_JSON_ARRAY, insertRows } from './batchStatements';
 
 export type RevisionReason = 'edit' | 'sync' | 'conflict' | 'delete';
 
@@ -34,16 +34,28 @@ export function insertRevisions(
   );
 }
 
-export async function deleteLicenseRevisions(
+export function deleteLicenseRevisions(
   transaction: Transaction,
   licenseIds: readonly string[],
 ): Promise<void> {
-  if (licenseIds.length > 0) {
-    await transaction.execute(
-      `DELETE FROM license_revisions WHERE licenseId ${IN_JSON_ARRAY}`,
-      [JSON.stringify(licenseIds)],
-    );
-  }
+  return executeForValues(
+    transaction,
+    `DELETE FROM license_revisions WHERE licenseId ${IN_JSON_ARRAY}`,
+    licenseIds,
+  );
+}
+
+/** Keeps unreviewed conflicts, which the purging device never showed. */
+export function applyRemotePurges(
+  transaction: Transaction,
+  licenseIds: readonly string[],
+): Promise<void> {
+  return executeForValues(
+    transaction,
+    `DELETE FROM license_revisions WHERE licenseId ${IN_JSON_ARRAY}
+     AND NOT (reason = 'conflict' AND reviewedAt IS NULL)`,
+    licenseIds,
+  );
 }
 
 /** A conflict's retention starts at its review, so an unseen one stays. */

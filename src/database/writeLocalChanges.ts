@@ -3,6 +3,8 @@ import { isWithinLicenseSize, MAX_LICENSE_BYTES } from '../domain/limits';
 import type { RecordChange } from '../domain/records';
 import type { Transaction } from '../services/Database';
 import type { Services } from '../services/Services';
+import { limitAncestors } from './ancestors';
+import { registerAssets } from './assetRepository';
 import { queueRecords } from './outboxRepository';
 import { findRecords, putRecords, type StoredRecord } from './recordRepository';
 import {
@@ -11,8 +13,6 @@ import {
   type NewRevision,
   type RevisionReason,
 } from './revisionRepository';
-
-export const MAX_ANCESTOR_COUNT = 32;
 
 export type LocalChange = RecordChange & {
   /** The replaced version holds a change that the user has not seen. */
@@ -61,8 +61,9 @@ export async function writeLocalChanges(
     const previous = findRecord(change);
     const payload = serializePayload(change);
     const purged = change.purged ?? false;
-    const isNewlyPurged = purged && previous?.purged === false;
-    if (payload === (previous?.payload ?? null) && !isNewlyPurged) {
+    // A purged license can still have a conflict revision to purge.
+    const isPurge = purged && previous !== undefined;
+    if (payload === (previous?.payload ?? null) && !isPurge) {
       continue;
     }
     writtenChanges.push(change);
@@ -75,10 +76,10 @@ export async function writeLocalChanges(
       ),
       versionId: createUuid(),
       ancestorVersionIds: previous
-        ? [previous.versionId, ...previous.ancestorVersionIds].slice(
-            0,
-            MAX_ANCESTOR_COUNT,
-          )
+        ? limitAncestors(change.type, [
+            previous.versionId,
+            ...previous.ancestorVersionIds,
+          ])
         : [],
       payload,
       purged,
@@ -101,6 +102,7 @@ export async function writeLocalChanges(
     transaction,
     records.filter(record => record.purged).map(record => record.id),
   );
+  await registerAssets(transaction, writtenChanges);
   await queueRecords(transaction, records, nowMs);
   return writtenChanges;
 }

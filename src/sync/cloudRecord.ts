@@ -1,0 +1,104 @@
+import { z } from 'zod';
+import type { RecordKey, StoredRecord } from '../database/recordRepository';
+import { idSchema } from '../domain/id';
+import {
+  payloadSchemas,
+  type RecordChange,
+  type RecordType,
+} from '../domain/records';
+import type { SyncChange } from '../services/SyncStore';
+
+/** Raise it when an earlier release would misread a body that it accepts. */
+const FORMAT_VERSION = 1;
+
+const bodySchema = z.object({
+  formatVersion: z.literal(FORMAT_VERSION),
+  updatedAt: z.int(),
+  versionId: z.string().min(1),
+  ancestorVersionIds: z.array(z.string()),
+  purged: z.boolean(),
+  payload: z.object({ id: z.string() }).nullable(),
+});
+
+export interface RemoteVersion {
+  record: StoredRecord;
+  /** The parsed payload, with the fields that this release does not know. */
+  change: RecordChange;
+}
+
+export function getRecordName({ type, id }: RecordKey): string {
+  return `${type}_${id}`;
+}
+
+/** Returns null for a record type that this release does not know. */
+export function parseRecordName(name: string): RecordKey | null {
+  const separatorIndex = name.indexOf('_');
+  const type = name.slice(0, separatorIndex);
+  const id = name.slice(separatorIndex + 1);
+  return Object.keys(payloadSchemas).includes(type) &&
+    idSchema.safeParse(id).success
+    ? { type: type as RecordType, id }
+    : null;
+}
+
+export function encodeRecord(record: StoredRecord): SyncChange {
+  const { updatedAt, versionId, ancestorVersionIds, purged, payload } = record;
+  return {
+    name: getRecordName(record),
+    changeTag: record.changeTag,
+    body: JSON.stringify({
+      formatVersion: FORMAT_VERSION,
+      updatedAt,
+      versionId,
+      ancestorVersionIds,
+      purged,
+      payload: payload && JSON.parse(payload),
+    }),
+  };
+}
+
+function parseBody(text: string): z.infer<typeof bodySchema> | null {
+  try {
+    const body = JSON.parse(text);
+    // The schema's output would lack the payload's other fields.
+    return bodySchema.safeParse(body).success ? body : null;
+  } catch {
+    return null;
+  }
+}
+
+/** Returns null when the record is invalid or has a later format. */
+export function decodeRecord({
+  name,
+  body: text,
+  changeTag,
+}: SyncChange): RemoteVersion | null {
+  const key = parseRecordName(name);
+  const body = parseBody(text);
+  if (!key || !body) {
+    return null;
+  }
+  const { type, id } = key;
+  const { updatedAt, versionId, ancestorVersionIds, purged, payload } = body;
+  const isValid =
+    payload === null ||
+    (payload.id === id &&
+      !purged &&
+      payloadSchemas[type].safeParse(payload).success);
+  if (!isValid) {
+    return null;
+  }
+  return {
+    record: {
+      type,
+      id,
+      updatedAt,
+      versionId,
+      ancestorVersionIds,
+      payload: payload && JSON.stringify(payload),
+      purged,
+      changeTag,
+    },
+    change: { type, id, payload } as RecordChange,
+  };
+}
