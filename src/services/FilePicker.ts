@@ -1,6 +1,9 @@
 /** A picked or dropped item. */
 export interface ExternalFile {
-  /** Readable through FileStore, unless `isDirectory` or over the size limit. */
+  /**
+   * May be the user's original: read or copy it, and never move or delete it.
+   * It is unreadable if `isDirectory` or over the size limit.
+   */
   path: string;
   fileName: string;
   mimeType: string | null;

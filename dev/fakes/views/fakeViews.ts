@@ -1,4 +1,4 @@
-import { createElement, Fragment } from 'react';
+import { createElement } from 'react';
 import { View } from 'react-native';
 import type { NativeViews } from '../../../src/services/NativeViews';
 import { FakeDatePicker } from './FakeDatePicker';
@@ -10,5 +10,5 @@ export const fakeViews: NativeViews = {
   OptionPicker: FakeOptionPicker,
   PdfViewer: props => createElement(View, { ...props, testID: 'pdf-viewer' }),
   DropTarget: props => createElement(View, props),
-  VerbatimTextScope: Fragment,
+  VerbatimTextScope: props => createElement(View, props),
 };
