@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverlay } from '../components/Overlay/OverlayContext';
 import { useServices } from '../services/ServicesContext';
@@ -6,6 +7,17 @@ import { useAppSelector, useAppStore } from '../store/hooks';
 import { selectLicense } from '../store/selectors/library';
 import { selectIsLocked } from '../store/selectors/lock';
 import { useAppNavigation } from './useAppNavigation';
+
+/** The navigator rejects actions until its own mount effects have run. */
+function useIsNavigatorReady(): boolean {
+  const container = useContext(NavigationContainerRefContext);
+  const [isReady, setIsReady] = useState(() => container?.isReady() ?? false);
+  useEffect(
+    () => container?.addListener('ready', () => setIsReady(true)),
+    [container],
+  );
+  return isReady;
+}
 
 /** Opens the license of a pressed reminder, or the list if it has several. */
 export function useReminderPress(): void {
@@ -15,10 +27,11 @@ export function useReminderPress(): void {
   const { openList, openRoute } = useAppNavigation();
   const store = useAppStore();
   const isLocked = useAppSelector(selectIsLocked);
+  const canNavigate = useIsNavigatorReady() && !isLocked;
 
   useEffect(() => {
     // The service holds a press back until there is a subscriber.
-    if (isLocked) {
+    if (!canNavigate) {
       return undefined;
     }
     return reminders.subscribeToPress(pressedIds => {
@@ -37,5 +50,5 @@ export function useReminderPress(): void {
         openList({ kind: 'reminder', licenseIds });
       }
     });
-  }, [isLocked, openList, openRoute, reminders, showToast, store, t]);
+  }, [canNavigate, openList, openRoute, reminders, showToast, store, t]);
 }

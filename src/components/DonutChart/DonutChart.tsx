@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Svg, { Circle, G } from 'react-native-svg';
+import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../../styles/ThemeContext';
 import { AppText } from '../AppText/AppText';
 import { getArcs } from './getArcs';
@@ -15,6 +15,11 @@ const ring = {
   fill: 'none',
   strokeWidth: RING_WIDTH,
 };
+
+/** A circle's stroke begins at 3 o'clock, and an arc's `start` counts from 12. */
+function getRotation(start: number): string {
+  return `rotate(${(start / CIRCUMFERENCE) * 360 - 90} ${CENTER} ${CENTER})`;
+}
 
 interface DonutChartProps {
   slices: { key: string; value: number; color: string }[];
@@ -41,20 +46,15 @@ export function DonutChart({
     <View accessible role="img" aria-label={label} style={styles.chart}>
       <Svg width={DIAMETER} height={DIAMETER}>
         {isEmpty && <Circle {...ring} stroke={colors.separator} />}
-        <G transform={`rotate(-90 ${CENTER} ${CENTER})`}>
-          {arcs.map(
-            ({ start, length }, index) =>
-              length > 0 && (
-                <Circle
-                  key={slices[index]?.key}
-                  {...ring}
-                  stroke={slices[index]?.color}
-                  strokeDasharray={[length, CIRCUMFERENCE]}
-                  strokeDashoffset={-start}
-                />
-              ),
-          )}
-        </G>
+        {arcs.map(({ start, length }, index) => (
+          <Circle
+            key={slices[index]?.key}
+            {...ring}
+            stroke={length > 0 ? slices[index]?.color : 'none'}
+            strokeDasharray={[length, CIRCUMFERENCE]}
+            transform={getRotation(start)}
+          />
+        ))}
       </Svg>
       <View style={styles.center}>
         <AppText variant="section" role="none" maxFontSizeMultiplier={1.2}>

@@ -24,8 +24,8 @@ export function DashboardSections({
   return (
     <View style={hasTwoColumns ? styles.columns : styles.column}>
       <View style={columnStyle}>
-        <CostsSection total={total} />
         <CategorySection total={total} />
+        <CostsSection total={total} />
       </View>
       <View style={columnStyle}>
         <UpcomingSection />
