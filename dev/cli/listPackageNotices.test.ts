@@ -3,7 +3,7 @@ import { dependencies } from '../../package.json';
 import {
   compressNotices,
   expandNotices,
-} from '../../src/screens/Acknowledgments/notices';
+} from '../../src/screens/Acknowledgments/noticeCompression';
 import storedNotices from '../../src/screens/Acknowledgments/notices.json';
 import { listPackageNotices } from './listPackageNotices';
 

@@ -1,6 +1,6 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import type { Notice } from '../../src/screens/Acknowledgments/notices';
+import type { Notice } from '../../src/screens/Acknowledgments/noticeCompression';
 
 interface Manifest {
   name: string;

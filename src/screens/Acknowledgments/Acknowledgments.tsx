@@ -8,7 +8,7 @@ import { Dialog } from '../../components/Overlay/Dialog';
 import { useOverlay } from '../../components/Overlay/OverlayContext';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import type { ScreenProps } from '../../navigation/routes';
-import { expandNotices, type Notice } from './notices';
+import { expandNotices, type Notice } from './noticeCompression';
 
 /** Metro evaluates a module when it is first required, so launch skips this. */
 function loadNotices(): Notice[] {
