@@ -1,0 +1,125 @@
+import { insertLocalAssets } from '../database/assetRepository';
+import {
+  writeLocalChanges,
+  type LocalChange,
+} from '../database/writeLocalChanges';
+import { CodedError } from '../domain/errors';
+import { getAssetPath, getRelativeAssetPath } from '../files/assetPaths';
+import type { Transaction } from '../services/Database';
+import { buildImportChanges } from './buildImportChanges';
+import {
+  classifyRows,
+  isImported,
+  loadLibrarySnapshot,
+  type ClassifiedRow,
+  type LibrarySnapshot,
+} from './classifyRows';
+import { copyPendingFiles, listPendingFiles } from './importFiles';
+import type { ImportServices } from './importSource';
+import type { Review } from './reviewImport';
+import { hasOpenQuestion } from './table/questions';
+import {
+  createSubtask,
+  forEachChunk,
+  throwIfCancelled,
+  type Task,
+} from './task';
+
+export interface ImportResult {
+  /** As classified inside the transaction. */
+  rows: ClassifiedRow[];
+  changes: LocalChange[];
+  previousLibrary: LibrarySnapshot;
+  fileCount: number;
+}
+
+async function writeRecords(
+  transaction: Transaction,
+  { data, rows: reviewedRows }: Review,
+  includedRowNumbers: ReadonlySet<number>,
+  services: ImportServices,
+  task: Task,
+): Promise<Omit<ImportResult, 'fileCount'>> {
+  // Classified again, since a sync may have changed the library meanwhile. A
+  // row that the review showed as skipped stays skipped.
+  const previousLibrary = await loadLibrarySnapshot(transaction, data);
+  const rows = classifyRows(data, previousLibrary).map((row, index) => {
+    const reviewedRow = reviewedRows[index] ?? row;
+    return isImported(reviewedRow, includedRowNumbers) ? row : reviewedRow;
+  });
+  const importedRows = rows
+    .filter(row => isImported(row, includedRowNumbers))
+    .map(({ row }) => row);
+
+  let changes: LocalChange[] = [];
+  await forEachChunk(
+    buildImportChanges(data, importedRows, previousLibrary),
+    task,
+    async chunk => {
+      changes = changes.concat(
+        await writeLocalChanges(transaction, chunk, services),
+      );
+    },
+  );
+  return { rows, changes, previousLibrary };
+}
+
+/**
+ * Copies the files in, then writes every record in one transaction. A failure
+ * or a cancellation leaves the library and its files as they were.
+ */
+export async function commitImport(
+  review: Review,
+  includedRowNumbers: ReadonlySet<number>,
+  services: ImportServices,
+  task: Task = {},
+): Promise<ImportResult> {
+  const { data, library, rows } = review;
+  if (hasOpenQuestion(data.questions)) {
+    throw new CodedError('openQuestion', 'data.questions has a null answer');
+  }
+  const { database, fileStore } = services;
+  const reviewedLicenses = rows
+    .filter(row => isImported(row, includedRowNumbers))
+    .map(({ row }) => row.license);
+  const pendingFiles = await listPendingFiles(
+    fileStore,
+    data.files,
+    library.licenses.concat(reviewedLicenses),
+  );
+  const fileProgressShare = pendingFiles.length > 0 ? 0.7 : 0;
+  const assetIds: string[] = [];
+
+  try {
+    if (data.files) {
+      const fileTask = createSubtask(task, 0, fileProgressShare);
+      await copyPendingFiles(
+        services,
+        data.files,
+        pendingFiles,
+        assetIds,
+        fileTask,
+      );
+    }
+    return await database.runTransaction(async transaction => {
+      await insertLocalAssets(
+        transaction,
+        assetIds.map(id => ({ id, localPath: getRelativeAssetPath(id) })),
+      );
+      const result = await writeRecords(
+        transaction,
+        review,
+        includedRowNumbers,
+        services,
+        createSubtask(task, fileProgressShare, 1),
+      );
+      throwIfCancelled(task);
+      return { ...result, fileCount: assetIds.length };
+    });
+  } catch (error) {
+    for (const assetId of assetIds) {
+      await fileStore.deletePath(getAssetPath(fileStore, assetId));
+    }
+    throw error;
+  }
+}

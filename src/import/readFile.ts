@@ -1,0 +1,34 @@
+import type { FileStore } from '../services/FileStore';
+import { assertWithinLimit, ImportError } from './ImportError';
+import { MAX_TEXT_BYTES } from './limits';
+
+/** Refuses a file over the text limit before any of it is read. */
+export async function readLimitedBytes(
+  fileStore: FileStore,
+  path: string,
+): Promise<Uint8Array> {
+  const info = await fileStore.getFileInfo(path);
+  assertWithinLimit('fileTooLarge', info?.sizeBytes ?? 0, MAX_TEXT_BYTES);
+  return fileStore.readBytes(path);
+}
+
+export function hasZipSignature(bytes: Uint8Array): boolean {
+  return String.fromCharCode(...bytes.subarray(0, 4)) === 'PK\x03\x04';
+}
+
+/** Drops a leading byte order mark. */
+export function decodeUtf8(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new ImportError('notUtf8', 'bytes is not valid UTF-8');
+  }
+}
+
+export function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new ImportError('invalidJson', 'text is not valid JSON');
+  }
+}

@@ -1,0 +1,95 @@
+import {
+  CURRENCIES,
+  getFractionDigitCount,
+  hasValidPrecision,
+  PRICE_PATTERN,
+  type Currency,
+} from '../../domain/money';
+
+export const DECIMAL_SEPARATORS = ['point', 'comma'] as const;
+
+export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
+
+/** The amount under each separator, or null where that one gives no amount. */
+export interface PriceReadings extends Record<DecimalSeparator, string | null> {
+  /** The currencies that the symbols allow: all if none, none if unsupported. */
+  currencies: readonly Currency[];
+}
+
+const SYMBOLS: Record<Currency, string[]> = {
+  EUR: ['€', 'euro', 'euros'],
+  USD: ['$', 'us$'],
+  GBP: ['£'],
+  CHF: ['fr', 'sfr'],
+  SEK: ['kr'],
+  DKK: ['kr'],
+  NOK: ['kr'],
+  JPY: ['¥', '￥', 'jp¥', '円'],
+  CNY: ['¥', '￥', 'cn¥', '元', 'rmb'],
+  TRY: ['₺', 'tl'],
+  RUB: ['₽', 'руб', 'р'],
+};
+
+const PRICE_PARTS = /^(\D*?)([.,]?\d(?:[\d.,'’\s]*\d)?)(?:[.,:][-–]+)?(\D*)$/;
+const AMOUNT_PATTERNS = {
+  point: /^(\d*|[1-9]\d{0,2}(?:[,'’\s]\d{3})+)(?:\.(\d+))?$/,
+  comma: /^(\d*|[1-9]\d{0,2}(?:[.'’\s]\d{3})+)(?:,(\d+))?$/,
+};
+
+/** Returns the currencies that every code and symbol in `text` allows. */
+export function parseCurrency(text: string): readonly Currency[] {
+  const markers = text.toLowerCase().match(/[a-z]*[$¥]|[^\s.()$¥]+/g);
+  if (!markers) {
+    return CURRENCIES;
+  }
+  return CURRENCIES.filter(currency =>
+    markers.every(
+      marker =>
+        marker === currency.toLowerCase() || SYMBOLS[currency].includes(marker),
+    ),
+  );
+}
+
+function parseAmount(text: string, separator: DecimalSeparator): string | null {
+  const match = AMOUNT_PATTERNS[separator].exec(text);
+  if (!match) {
+    return null;
+  }
+  const integer = match[1]?.replace(/\D|^0+/g, '') || '0';
+  const amount = match[2] ? `${integer}.${match[2]}` : integer;
+  return PRICE_PATTERN.test(amount) ? amount : null;
+}
+
+/** Returns the stored form, or null if `currency` has fewer fraction digits. */
+export function toStoredPrice(
+  amount: string,
+  currency: Currency,
+): string | null {
+  const digitCount = getFractionDigitCount(currency);
+  const pointIndex = amount.indexOf('.');
+  if (pointIndex === -1) {
+    return digitCount === 0 ? amount : `${amount}.${'0'.repeat(digitCount)}`;
+  }
+  if (amount.length - pointIndex - 1 === digitCount) {
+    return amount;
+  }
+  if (!hasValidPrecision(amount, currency)) {
+    return null;
+  }
+  const length = digitCount === 0 ? pointIndex : pointIndex + 1 + digitCount;
+  return amount.slice(0, length).padEnd(length, '0');
+}
+
+export function parsePrice(cell: string): PriceReadings {
+  const match = PRICE_PARTS.exec(/^(free|gratis)$/i.test(cell) ? '0' : cell);
+  const [, prefix = '', digits = '', suffix = ''] = match ?? [];
+  const isNegative = /[-−(]/.test(prefix) || suffix.includes('-');
+  if (!match || isNegative) {
+    return { point: null, comma: null, currencies: CURRENCIES };
+  }
+  return {
+    point: parseAmount(digits, 'point'),
+    comma: parseAmount(digits, 'comma'),
+    currencies: parseCurrency(`${prefix} ${suffix}`),
+  };
+}

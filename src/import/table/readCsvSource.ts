@@ -1,0 +1,68 @@
+import { isKeyfolioHeader, unescapeCell } from '../../export/csvLayout';
+import { ImportError } from '../ImportError';
+import type { ReadSource, Table, TableRow, TableSource } from '../importSource';
+import { decodeUtf8, hasZipSignature, readLimitedBytes } from '../readFile';
+import type { Task } from '../task';
+import { findHeader } from './findHeader';
+import type { HeaderSpellings } from './headerSpellings';
+import { parseCsvRows } from './parseCsvRows';
+import { createHeaderMatcher, suggestTargets } from './suggestTargets';
+
+function buildTable([headerRow, ...rows]: TableRow[]): Table {
+  const headers = [...(headerRow?.cells ?? [])];
+  for (const { cells } of rows) {
+    while (headers.length < cells.length) {
+      headers.push('');
+    }
+  }
+  return { headers, rows };
+}
+
+export async function parseCsvSource(
+  rawText: string,
+  spellingTables: HeaderSpellings[],
+  task: Task,
+): Promise<TableSource> {
+  // UTF-16 without a byte order mark is valid UTF-8 with a NUL per letter.
+  if (rawText.slice(0, 4).includes('\0')) {
+    throw new ImportError('notUtf8', 'The text starts with NUL characters');
+  }
+  const text = rawText.split('\r\n').join('\n').split('\r').join('\n');
+  const matchHeader = createHeaderMatcher(...spellingTables);
+  const header = findHeader(text, matchHeader);
+  if (!header) {
+    throw new ImportError('emptyFile', 'The text has no cell with a value');
+  }
+
+  const isOwnExport = isKeyfolioHeader(header.cells);
+  const cleanCell = isOwnExport ? unescapeCell : (cell: string) => cell.trim();
+  const rows = await parseCsvRows(text, header, cleanCell, task);
+  const table = buildTable(rows);
+  if (header.knownHeaderCount === 0) {
+    table.unrecognizedHeaderRow = rows[0];
+  }
+
+  // The attachments column of an export lists titles of files that it lacks.
+  const targets = suggestTargets(table, matchHeader).map((target, index) =>
+    isOwnExport && table.headers[index] === 'attachments' ? 'ignored' : target,
+  );
+  const source: TableSource = { kind: 'table', table, targets };
+  if (!targets.includes('name')) {
+    throw new ImportError('nameColumnMissing', 'No header maps to name', {
+      source,
+    });
+  }
+  return source;
+}
+
+export function createCsvReader(
+  ...spellingTables: HeaderSpellings[]
+): ReadSource {
+  return async (file, { fileStore }, task) => {
+    const bytes = await readLimitedBytes(fileStore, file.path);
+    if (hasZipSignature(bytes)) {
+      throw new ImportError('notTable', 'The file is a ZIP archive');
+    }
+    return parseCsvSource(decodeUtf8(bytes), spellingTables, task);
+  };
+}

@@ -1,0 +1,144 @@
+import { memoize } from 'es-toolkit/function';
+import { createBlankLicense, type License } from '../../domain/license';
+import {
+  isWithinLength,
+  isWithinLicenseSize,
+  MAX_NAME_LENGTH,
+} from '../../domain/limits';
+import type { Currency } from '../../domain/money';
+import type { ImportData, ImportedCategory, LicenseRow } from '../importData';
+import type { TableRow, TableSource } from '../importSource';
+import { forEachChunk, type Task } from '../task';
+import { isColumnField } from './columnTargets';
+import { partitionRows } from './partitionRows';
+import { createQuestionnaire } from './questions';
+import { createDateReader } from './readDates';
+import { createPriceReader } from './readPrices';
+import { createTermsReader } from './readTerms';
+import { readTextFields } from './readTextFields';
+import { RowDraft, type TableLayout } from './RowDraft';
+import { applyHeaderSetting, type TableSettings } from './tableSettings';
+
+export interface TableContext {
+  defaultCurrency: Currency;
+  createdAt: string;
+  createUuid: () => string;
+  /** Returns the custom field label of a column that has no header. */
+  getColumnLabel: (columnNumber: number) => string;
+}
+
+/** Cells and headers of this length cannot add up to `MAX_LICENSE_BYTES`. */
+const SAFE_TEXT_LENGTH = 4000;
+
+function createCategoryCollector(createUuid: () => string) {
+  const categoriesByName = new Map<string, ImportedCategory>();
+  function getCategoryId(name: string): string | undefined {
+    if (!isWithinLength(name, MAX_NAME_LENGTH)) {
+      return undefined;
+    }
+    const lowerCaseName = name.toLowerCase();
+    const category = categoriesByName.get(lowerCaseName) ?? {
+      id: createUuid(),
+      name,
+    };
+    categoriesByName.set(lowerCaseName, category);
+    return category.id;
+  }
+  return { categoriesByName, getCategoryId: memoize(getCategoryId) };
+}
+
+/** Each license is valid by construction, which spares a schema check per row. */
+export async function readTable(
+  source: TableSource,
+  { targets, answers, hasHeaderRow }: TableSettings,
+  { defaultCurrency, createdAt, createUuid, getColumnLabel }: TableContext,
+  task: Task,
+): Promise<ImportData> {
+  const { headers, rows } = applyHeaderSetting(source.table, hasHeaderRow);
+  const labels = headers.map(
+    (text, index) => text || getColumnLabel(index + 1),
+  );
+  const layout: TableLayout = { labels, columnIndexes: {}, createUuid };
+  const customColumns: { index: number; label: string }[] = [];
+  targets.forEach((target, index) => {
+    if (isColumnField(target)) {
+      layout.columnIndexes[target] = index;
+    } else if (target === 'customField') {
+      customColumns.push({ index, label: labels[index] ?? '' });
+    }
+  });
+  const lastHeaderIndex = headers.map(Boolean).lastIndexOf(true);
+  const labelsLength = labels.join().length;
+
+  const { namedRows, failedRows } = partitionRows(
+    rows,
+    headers,
+    layout.columnIndexes,
+  );
+  const { questions, askQuestion } = createQuestionnaire(answers);
+  const { categoriesByName, getCategoryId } =
+    createCategoryCollector(createUuid);
+  const readDates = createDateReader(namedRows, layout, askQuestion);
+  const readPrice = createPriceReader(
+    namedRows,
+    layout,
+    askQuestion,
+    defaultCurrency,
+  );
+  const readTerms = createTermsReader(layout, askQuestion);
+
+  function readRow(row: TableRow): LicenseRow {
+    const { rowNumber, cells } = row;
+    const license = createBlankLicense(createUuid(), createdAt);
+    const draft = new RowDraft(license, cells, layout);
+    license.name = draft.getCell('name') ?? '';
+    license.attachments = row.attachments ?? [];
+    license.categoryId = draft.parseCell('category', getCategoryId);
+    readTextFields(draft);
+    readDates(draft);
+    readPrice(draft);
+    readTerms(draft);
+    customColumns.forEach(({ index, label }) => {
+      const cell = cells[index];
+      if (cell) {
+        draft.addCustomField(label, cell);
+      }
+      // An unquoted delimiter shifts the rest of its row past the last header.
+      if (cell && index > lastHeaderIndex && lastHeaderIndex >= 0) {
+        draft.warnings.push({ code: 'extraCells', label, value: cell });
+      }
+    });
+    const warnings = draft.warnings.concat(row.warnings ?? []);
+    return { rowNumber, license, warnings };
+  }
+
+  function isTooLarge({ cells, attachments }: TableRow, license: License) {
+    const isSmall =
+      !attachments && cells.join().length + labelsLength < SAFE_TEXT_LENGTH;
+    return !isSmall && !isWithinLicenseSize(JSON.stringify(license));
+  }
+
+  const licenseRows: LicenseRow[] = [];
+  await forEachChunk(namedRows, task, chunk =>
+    chunk.forEach(row => {
+      const licenseRow = readRow(row);
+      if (isTooLarge(row, licenseRow.license)) {
+        failedRows.push({
+          rowNumber: row.rowNumber,
+          reason: 'licenseTooLarge',
+        });
+      } else {
+        licenseRows.push(licenseRow);
+      }
+    }),
+  );
+
+  return {
+    kind: 'table',
+    rows: licenseRows,
+    failedRows: failedRows.concat(source.failedRows ?? []),
+    categories: [...categoriesByName.values()],
+    questions,
+    files: source.files,
+  };
+}

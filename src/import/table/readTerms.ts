@@ -1,0 +1,68 @@
+import { memoize } from 'es-toolkit/function';
+import { BILLING_PERIODS, type BillingPeriod } from '../../domain/license';
+import {
+  parseBilling,
+  parseBoolean,
+  parseUpdateMode,
+  type Billing,
+} from './keywords';
+import type { AskQuestion } from './questions';
+import type { RowDraft, TableLayout } from './RowDraft';
+
+function toBillingPeriod(billing: Billing | null): BillingPeriod | null {
+  return billing === 'monthly' || billing === 'yearly' ? billing : null;
+}
+
+/**
+ * Returns a function that sets the type, the billing period, the renewal and
+ * the update mode of a draft whose dates are already set.
+ */
+export function createTermsReader(
+  { columnIndexes }: TableLayout,
+  askQuestion: AskQuestion,
+): (draft: RowDraft) => void {
+  const parseBillingCell = memoize(parseBilling);
+  const parseBooleanCell = memoize(parseBoolean);
+  const parseUpdateModeCell = memoize(parseUpdateMode);
+  const hasBillingColumn =
+    (columnIndexes.licenseType ?? columnIndexes.billingPeriod) !== undefined;
+  const billingOfAllRows = hasBillingColumn
+    ? null
+    : askQuestion({
+        id: 'licenseType',
+        kind: 'licenseType',
+        choices: ['oneTime', ...BILLING_PERIODS],
+        answer: 'oneTime',
+      });
+
+  return draft => {
+    const { license } = draft;
+    const type = draft.parseCell('licenseType', parseBillingCell);
+    const period = draft.parseCell('billingPeriod', parseBillingCell);
+    const billing = type ?? period ?? billingOfAllRows ?? 'oneTime';
+    license.billingPeriod = toBillingPeriod(period) ?? toBillingPeriod(billing);
+    if (billing !== 'oneTime') {
+      license.licenseType = 'subscription';
+      license.billingPeriod ??= askQuestion({
+        id: 'billingPeriod',
+        kind: 'billingPeriod',
+        choices: BILLING_PERIODS,
+        answer: 'yearly',
+      });
+    }
+
+    const autoRenews = draft.parseCell('autoRenews', parseBooleanCell) ?? false;
+    if (autoRenews && !license.expiryDate) {
+      draft.keepCell('autoRenews', 'dateMissing');
+    } else {
+      license.autoRenews = autoRenews;
+    }
+
+    const updateMode = draft.parseCell('updateMode', parseUpdateModeCell);
+    if (updateMode === 'untilDate' && !license.updatesUntil) {
+      draft.keepCell('updateMode', 'dateMissing');
+    } else if (updateMode) {
+      license.updateMode = updateMode;
+    }
+  };
+}

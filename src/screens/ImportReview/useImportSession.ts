@@ -1,0 +1,65 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOverlay } from '../../components/Overlay/OverlayContext';
+import { getErrorCode } from '../../domain/errors';
+import { useTask } from '../../hooks/useTask';
+import type { ImportResult } from '../../import/commitImport';
+import { describeImportFailure } from '../../import/describeImportFailure';
+import type { ImportSource } from '../../import/importSource';
+import { reviewImport, type Review } from '../../import/reviewImport';
+import type { TableSettings } from '../../import/table/tableSettings';
+import type { Task } from '../../import/task';
+import { useServices } from '../../services/ServicesContext';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { importLicenses } from '../../store/thunks/import';
+import { useTaskResult } from './useTaskResult';
+
+/** Keeps the review of `source` in step with `settings`. */
+export function useReview(source: ImportSource, settings: TableSettings) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const defaultCurrency = useAppSelector(
+    state => state.settings.defaultCurrency,
+  );
+  const buildReview = useCallback(
+    (task: Task) =>
+      reviewImport(source, { settings, defaultCurrency, t }, services, task),
+    [source, settings, defaultCurrency, t, services],
+  );
+  return useTaskResult('reviewImport', buildReview);
+}
+
+export function useCommit() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { logger } = useServices();
+  const { showToast } = useOverlay();
+  const { progress, runTask, cancelTask } = useTask();
+  const [result, setResult] = useState<ImportResult>();
+
+  async function startImport(
+    review: Review,
+    includedRowNumbers: ReadonlySet<number>,
+  ) {
+    try {
+      const committed = await runTask(task =>
+        dispatch(importLicenses(review, includedRowNumbers, task)),
+      );
+      setResult(committed);
+      if (!committed) {
+        showToast({ message: t('transfer.progress.cancelled'), tone: 'info' });
+      }
+    } catch (error) {
+      logger.logError({
+        operation: 'importLicenses',
+        errorCode: getErrorCode(error),
+      });
+      showToast({
+        message: describeImportFailure(error, t).message,
+        tone: 'danger',
+      });
+    }
+  }
+
+  return { progress, result, startImport, cancelImport: cancelTask };
+}

@@ -1,0 +1,40 @@
+import { useEffect, useState } from 'react';
+import { getErrorCode } from '../../domain/errors';
+import { useTask } from '../../hooks/useTask';
+import { throwIfCancelled, type Task } from '../../import/task';
+import { useServices } from '../../services/ServicesContext';
+
+type Work<Value> = (task: Task) => Promise<Value>;
+
+/**
+ * Runs `work` whenever its identity changes. The previous outcome stays, marked
+ * as stale, until the new one arrives.
+ */
+export function useTaskResult<Value>(operation: string, work: Work<Value>) {
+  const { logger } = useServices();
+  const { progress, runTask } = useTask();
+  const [outcome, setOutcome] = useState<{
+    work?: Work<Value>;
+    value?: Value;
+    error?: unknown;
+  }>({});
+
+  useEffect(() => {
+    runTask(async task => {
+      const value = await work(task);
+      throwIfCancelled(task);
+      setOutcome({ work, value });
+    }).catch(error => {
+      logger.logError({ operation, errorCode: getErrorCode(error) });
+      setOutcome({ work, error });
+    });
+  }, [logger, operation, runTask, work]);
+
+  const { value, error } = outcome;
+  return {
+    value,
+    error,
+    progress: progress ?? 0,
+    isStale: outcome.work !== work,
+  };
+}
