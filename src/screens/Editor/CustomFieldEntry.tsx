@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '../../components/AppText/AppText';
 import { Card } from '../../components/Card/Card';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { useOverlay } from '../../components/Overlay/OverlayContext';
@@ -17,6 +18,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { CustomFieldValue } from './CustomFieldValue';
 import { FormTextField } from './FormTextField';
 import { useStyles } from './styles';
+import { useFieldWidths } from './useFieldWidths';
 
 interface CustomFieldEntryProps {
   index: number;
@@ -30,6 +32,7 @@ export function CustomFieldEntry({
   onRemove,
 }: CustomFieldEntryProps) {
   const styles = useStyles();
+  const widths = useFieldWidths();
   const { t } = useTranslation();
   const { requestConfirmation } = useOverlay();
   const { decimalSeparator } = useFormatters();
@@ -68,7 +71,20 @@ export function CustomFieldEntry({
 
   return (
     <View style={styles.sortableEntry}>
-      <Card style={styles.entryWithActions}>
+      <Card>
+        <View style={styles.entryHeader}>
+          {dragHandle}
+          <AppText variant="control" tone="secondary" style={styles.fill}>
+            {t('editor.customFields.numbered', { position })}
+          </AppText>
+          <IconButton
+            icon={faTrashCan}
+            label={t('editor.customFields.remove', { position })}
+            size="small"
+            tone="secondary"
+            onPress={onRemove}
+          />
+        </View>
         <View style={styles.row}>
           <FormTextField
             name={`${name}.label`}
@@ -76,7 +92,7 @@ export function CustomFieldEntry({
             accessibilityLabel={t('editor.customFields.numberedName', {
               position,
             })}
-            style={styles.halfField}
+            style={widths.half}
           />
           <PickerField
             label={t('editor.customFields.type')}
@@ -88,21 +104,11 @@ export function CustomFieldEntry({
               label: getTypeLabel(value),
             }))}
             value={typeField.value}
-            style={styles.halfField}
+            style={widths.half}
             onChange={handleTypeChange}
           />
         </View>
         <CustomFieldValue index={index} type={typeField.value} />
-        <View style={styles.cornerActions}>
-          {dragHandle}
-          <IconButton
-            icon={faTrashCan}
-            label={t('editor.customFields.remove', { position })}
-            size="small"
-            tone="secondary"
-            onPress={onRemove}
-          />
-        </View>
       </Card>
     </View>
   );

@@ -18,6 +18,7 @@ import { DropZone } from './DropZone';
 import { FileEntry } from './FileEntry';
 import { FormTextField } from './FormTextField';
 import { useStyles } from './styles';
+import { useFieldWidths } from './useFieldWidths';
 import { useFileField } from './useFileField';
 
 interface KeyEntryProps {
@@ -27,6 +28,7 @@ interface KeyEntryProps {
 
 export function KeyEntry({ index, onRemove }: KeyEntryProps) {
   const styles = useStyles();
+  const widths = useFieldWidths();
   const { t } = useTranslation();
   const { clipboard, views } = useServices();
   const { showToast } = useOverlay();
@@ -54,12 +56,12 @@ export function KeyEntry({ index, onRemove }: KeyEntryProps) {
     setValue('attachments', [...getValues('attachments'), keyFile], {
       shouldDirty: true,
     });
-    onRemove();
+    setFile(null);
   }
 
   return (
     <DropZone testID={`key-${position}-drop-target`} onDrop={addFiles}>
-      <Card style={styles.entryWithActions}>
+      <Card style={styles.keyCard}>
         <views.VerbatimTextScope>
           <FormTextField
             name={valueName}
@@ -91,7 +93,7 @@ export function KeyEntry({ index, onRemove }: KeyEntryProps) {
             label={t('editor.keys.label')}
             accessibilityLabel={t('editor.keys.numberedLabel', { position })}
             placeholder={t('editor.keys.labelPlaceholder')}
-            style={styles.mediumField}
+            style={widths.medium}
           />
           {!file && (
             <AddFileButton
@@ -102,7 +104,7 @@ export function KeyEntry({ index, onRemove }: KeyEntryProps) {
           )}
         </View>
         {file && <FileEntry file={file} onChange={setFile} />}
-        <View style={styles.cornerActions}>
+        <View style={styles.cornerAction}>
           <IconButton
             icon={faTrashCan}
             label={t('editor.keys.remove', { position })}

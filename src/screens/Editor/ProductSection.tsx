@@ -7,6 +7,7 @@ import { FormTextField } from './FormTextField';
 import { IconField } from './IconField';
 import { IconSuggestion } from './IconSuggestion';
 import { useStyles } from './styles';
+import { useFieldWidths } from './useFieldWidths';
 
 interface ProductSectionProps {
   shouldFocusName: boolean;
@@ -14,6 +15,7 @@ interface ProductSectionProps {
 
 export function ProductSection({ shouldFocusName }: ProductSectionProps) {
   const styles = useStyles();
+  const widths = useFieldWidths();
   const { t } = useTranslation();
   const { device } = useServices();
   return (
@@ -38,7 +40,7 @@ export function ProductSection({ shouldFocusName }: ProductSectionProps) {
           label={t('fields.vendor')}
           autoCapitalize="words"
           autoCorrect={false}
-          style={styles.mediumField}
+          style={widths.medium}
         />
         <FormTextField
           name="version"
@@ -46,7 +48,7 @@ export function ProductSection({ shouldFocusName }: ProductSectionProps) {
           label={t('fields.version')}
           keyboardType="numbers-and-punctuation"
           autoCorrect={false}
-          style={styles.narrowField}
+          style={widths.narrow}
         />
       </View>
       <CategoryField />

@@ -12,9 +12,11 @@ import { FormDateField } from './FormDateField';
 import { FormPickerField } from './FormPickerField';
 import { FormTextField } from './FormTextField';
 import { useStyles } from './styles';
+import { useFieldWidths } from './useFieldWidths';
 
 export function PurchaseSection() {
   const styles = useStyles();
+  const widths = useFieldWidths();
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const [licenseType, currency] = useWatch<
@@ -35,14 +37,14 @@ export function PurchaseSection() {
             name="licenseType"
             values={LICENSE_TYPES}
             getLabel={type => t(`fields.licenseTypes.${type}`)}
-            style={styles.wideField}
+            style={widths.wide}
           />
           {isSubscription && (
             <FormPickerField
               name="billingPeriod"
               values={BILLING_PERIODS}
               getLabel={period => t(`fields.billingPeriods.${period}`)}
-              style={styles.wideField}
+              style={widths.wide}
             />
           )}
         </View>
@@ -52,21 +54,21 @@ export function PurchaseSection() {
             label={t('fields.price')}
             placeholder={formatAmount('0', currency)}
             inputMode="decimal"
-            style={styles.mediumField}
+            style={widths.medium}
           />
           <FormPickerField
             name="currency"
             values={CURRENCIES}
             getLabel={code => code}
-            style={styles.narrowField}
+            style={widths.narrow}
           />
         </View>
         <View style={styles.row}>
-          <FormDateField name="purchaseDate" style={styles.wideField} />
+          <FormDateField name="purchaseDate" style={widths.date} />
           <FormDateField
             name="expiryDate"
             placeholder={isSubscription ? undefined : t('editor.neverExpires')}
-            style={styles.wideField}
+            style={widths.date}
           />
         </View>
         {isSubscription && (

@@ -3,9 +3,11 @@ import { Card } from '../../components/Card/Card';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { FormTextField, urlInputProps } from './FormTextField';
 import { useStyles } from './styles';
+import { useFieldWidths } from './useFieldWidths';
 
 export function RegistrationSection() {
   const styles = useStyles();
+  const widths = useFieldWidths();
   const { t } = useTranslation();
   return (
     <>
@@ -18,7 +20,7 @@ export function RegistrationSection() {
           autoCapitalize="words"
           autoComplete="name"
           autoCorrect={false}
-          style={styles.wideField}
+          style={widths.wide}
         />
         <FormTextField
           name="licenseeEmail"
@@ -28,7 +30,7 @@ export function RegistrationSection() {
           autoComplete="email"
           autoCorrect={false}
           inputMode="email"
-          style={styles.wideField}
+          style={widths.wide}
         />
         <FormTextField
           name="orderNumber"
@@ -36,14 +38,14 @@ export function RegistrationSection() {
           label={t('fields.orderNumber')}
           autoCapitalize="none"
           autoCorrect={false}
-          style={styles.wideField}
+          style={widths.wide}
         />
         <FormTextField
           {...urlInputProps}
           name="websiteUrl"
           label={t('fields.websiteUrl')}
           placeholder={t('editor.urlPlaceholder')}
-          style={styles.wideField}
+          style={widths.wide}
         />
       </Card>
     </>

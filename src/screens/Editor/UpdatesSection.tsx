@@ -7,9 +7,11 @@ import type { LicenseForm } from '../../domain/licenseForm';
 import { FormDateField } from './FormDateField';
 import { FormPickerField } from './FormPickerField';
 import { useStyles } from './styles';
+import { useFieldWidths } from './useFieldWidths';
 
 export function UpdatesSection() {
   const styles = useStyles();
+  const widths = useFieldWidths();
   const { t } = useTranslation();
   const updateMode = useWatch<LicenseForm, 'updateMode'>({
     name: 'updateMode',
@@ -22,10 +24,10 @@ export function UpdatesSection() {
           name="updateMode"
           values={UPDATE_MODES}
           getLabel={mode => t(`fields.updateModes.${mode}`)}
-          style={styles.wideField}
+          style={widths.wide}
         />
         {updateMode === 'untilDate' && (
-          <FormDateField name="updatesUntil" style={styles.wideField} />
+          <FormDateField name="updatesUntil" style={widths.date} />
         )}
       </Card>
     </>

@@ -11,17 +11,12 @@ export const useStyles = createThemedStyles(
     content: { paddingTop: spacing.sm },
     inert: { pointerEvents: 'none' },
 
-    // Fields share a row while their bases fit, and stack otherwise.
     row: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'flex-start',
       gap: spacing.md,
     },
-    narrowField: { flexGrow: 1, flexBasis: 90 },
-    mediumField: { flexGrow: 3, flexBasis: 160 },
-    halfField: { flexGrow: 1, flexBasis: 140 },
-    wideField: { flexGrow: 1, flexBasis: 250 },
     fill: { flex: 1 },
     bottomAligned: { alignSelf: 'flex-end' },
     leftAligned: { alignItems: 'flex-start' },
@@ -54,13 +49,18 @@ export const useStyles = createThemedStyles(
     },
     suggestionText: { flexGrow: 1, flexBasis: 100 },
 
-    cornerActions: {
+    cornerAction: {
       position: 'absolute',
       top: 0,
       right: spacing.xs,
-      flexDirection: 'row',
     },
-    entryWithActions: { paddingTop: spacing.xl },
+    keyCard: { paddingTop: spacing.xl },
+    entryHeader: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      margin: -spacing.md,
+      marginBottom: -spacing.sm,
+    },
     sortableEntry: { paddingBottom: spacing.md },
     sortableList: { marginBottom: -spacing.md },
     switchRow: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
