@@ -1,7 +1,7 @@
 import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons/faHourglassHalf';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { View } from 'react-native';
 import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
 import { TextField } from '../../components/TextField/TextField';
@@ -34,7 +34,6 @@ export function PasswordCheck({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { VerbatimTextScope } = useServices().views;
-  const inputRef = useRef<TextInput>(null);
   const biometryType = useAppSelector(selectEnabledBiometryType);
   const isKeychainUnreadable = useAppSelector(
     state => state.lock.hashStatus === 'unreadable',
@@ -42,22 +41,17 @@ export function PasswordCheck({
   const lockoutSeconds = useLockoutSeconds();
   const isLockedOut = lockoutSeconds > 0;
   const authentication = useAuthentication(onVerified);
-  const { errorCode, isBusy } = authentication;
-
-  async function handleBiometricPress() {
-    await authentication.submitBiometrics();
-    inputRef.current?.focus();
-  }
+  const { errorCode, inputRef, isBusy } = authentication;
 
   function handleRetry() {
-    authentication.editPassword(authentication.password);
+    authentication.clearError();
     dispatch(loadPasswordHash());
   }
 
   const showRequestedPrompt = useEffectEvent(() => {
     onPromptShown?.();
     if (biometryType) {
-      handleBiometricPress();
+      authentication.submitBiometrics();
     }
   });
 
@@ -123,7 +117,7 @@ export function PasswordCheck({
           label={t(`lock.useBiometry.${biometryType}`)}
           isDisabled={isBusy}
           style={styles.biometricButton}
-          onPress={handleBiometricPress}
+          onPress={authentication.submitBiometrics}
         />
       )}
     </View>

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { useAppDispatch } from '../../store/hooks';
 import {
   verifyBiometrics,
@@ -13,50 +14,56 @@ type ErrorCode =
 export function useAuthentication(onVerified: () => unknown) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const inputRef = useRef<TextInput>(null);
   const [password, setPassword] = useState('');
   const [errorCode, setErrorCode] = useState<ErrorCode>();
   const [isBusy, setIsBusy] = useState(false);
 
-  async function runCheck(check: () => Promise<void>) {
-    if (!isBusy) {
-      setIsBusy(true);
-      setErrorCode(undefined);
-      await check();
-      setIsBusy(false);
+  async function runCheck(check: () => Promise<boolean>) {
+    if (isBusy) {
+      return;
     }
+    setIsBusy(true);
+    setErrorCode(undefined);
+    if (await check()) {
+      await onVerified();
+    } else {
+      inputRef.current?.focus();
+    }
+    setIsBusy(false);
   }
 
   async function checkPassword() {
     if (password === '') {
       setErrorCode('empty');
-      return;
+      return false;
     }
     const result = await dispatch(verifyPassword(password));
-    if (result === 'correct') {
-      await onVerified();
-    } else if (result === 'incorrect') {
+    if (result === 'incorrect') {
       setPassword('');
-      setErrorCode(result);
-    } else if (result === 'failed') {
+    }
+    if (result === 'incorrect' || result === 'failed') {
       setErrorCode(result);
     }
+    return result === 'correct';
   }
 
   async function checkBiometrics() {
     const result = await dispatch(verifyBiometrics(t('lock.biometricPrompt')));
-    if (result === 'authenticated') {
-      await onVerified();
-    } else if (result === 'unavailable') {
+    if (result === 'unavailable') {
       setErrorCode('biometricUnavailable');
     } else if (result === 'failed') {
       setErrorCode('biometricFailed');
     }
+    return result === 'authenticated';
   }
 
   return {
+    inputRef,
     password,
     errorCode,
     isBusy,
+    clearError: () => setErrorCode(undefined),
     editPassword(text: string) {
       setPassword(text);
       setErrorCode(undefined);

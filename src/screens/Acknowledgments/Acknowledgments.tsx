@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
 import { Button } from '../../components/Button/Button';
 import { ListRow } from '../../components/ListRow/ListRow';
@@ -9,6 +10,7 @@ import { useOverlay } from '../../components/Overlay/OverlayContext';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import type { ScreenProps } from '../../navigation/routes';
 import { expandNotices, type Notice } from './noticeCompression';
+import { styles } from './styles';
 
 /** Metro evaluates a module when it is first required, so launch skips this. */
 function loadNotices(): Notice[] {
@@ -27,9 +29,11 @@ export function Acknowledgments({
       <Dialog
         title={name}
         actions={<Button label={t('common.close')} onPress={close} />}>
-        <AppText variant="caption" selectable>
-          {text}
-        </AppText>
+        <ScrollView style={styles.noticeText}>
+          <AppText variant="caption" selectable>
+            {text}
+          </AppText>
+        </ScrollView>
       </Dialog>
     ));
   }

@@ -11,9 +11,10 @@ export interface CompressedNotices {
   notices: (Omit<Notice, 'text'> & { paragraphIndexes: number[] })[];
 }
 
-/** Joins hard-wrapped lines, so that the text reflows on any width. */
+/** Drops rules and joins hard-wrapped lines, so that the text reflows on any width. */
 function splitParagraphs(text: string): string[] {
   return text
+    .replace(/^[-=]{5,}\s*$/gm, '')
     .trim()
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.replace(/\s+/g, ' ').trim());

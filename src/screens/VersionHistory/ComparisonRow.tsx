@@ -19,6 +19,7 @@ export function ComparisonRow({ comparison }: ComparisonRowProps) {
   const { t } = useTranslation();
   const copyText = useCopyText();
   const { label, text, isKey, change, current } = comparison;
+  const showsCurrentKey = isKey && (change === 'text' || change === 'added');
 
   return (
     <View style={styles.row}>
@@ -40,7 +41,8 @@ export function ComparisonRow({ comparison }: ComparisonRowProps) {
           <AppText
             variant="caption"
             tone={change === 'none' ? 'secondary' : 'info'}
-            numberOfLines={CURRENT_VALUE_LINE_COUNT}>
+            numberOfLines={CURRENT_VALUE_LINE_COUNT}
+            style={showsCurrentKey && styles.currentKey}>
             {t(`history.changes.${change}`, {
               value: current?.text,
               label: current?.label,

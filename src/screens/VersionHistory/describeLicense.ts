@@ -83,6 +83,7 @@ export function describeLicense(
 ): Entry[] {
   const { t, formatters } = context;
   const entries: OptionalEntry[] = [
+    ...describeKeys(license, t),
     ...describeFields(license, context),
     {
       id: 'icon',
@@ -98,7 +99,6 @@ export function describeLicense(
       label: t('history.attachment'),
       text: title,
     })),
-    ...describeKeys(license, t),
   ];
   return entries.filter((entry): entry is Entry => Boolean(entry.text));
 }

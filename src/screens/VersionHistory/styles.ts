@@ -1,6 +1,6 @@
 import { createThemedStyles } from '../../styles/createThemedStyles';
 
-export const useStyles = createThemedStyles(({ spacing }) => ({
+export const useStyles = createThemedStyles(({ fonts, spacing }) => ({
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   growing: { flex: 1, gap: 2 },
   row: {
@@ -13,5 +13,6 @@ export const useStyles = createThemedStyles(({ spacing }) => ({
   cardHeader: { flexWrap: 'wrap', justifyContent: 'space-between' },
   cardTitles: { flexGrow: 1, flexShrink: 1, flexBasis: 190, gap: 2 },
   badge: { alignSelf: 'flex-start', marginBottom: spacing.xs },
+  currentKey: { fontFamily: fonts.mono },
   actions: { padding: spacing.lg },
 }));
