@@ -41,6 +41,7 @@ export interface FakeSyncStore extends SyncStore {
    * acknowledgment or a partial failure, and any request otherwise.
    */
   failNext(failure: FakeFailure, method?: Method): void;
+  clearFailures(): void;
 }
 
 function savePartially(
@@ -100,6 +101,9 @@ export function createFakeSyncStore(initialSession?: Session): FakeSyncStore {
       const defaultMethod =
         failure in REQUEST_FAILURES ? undefined : 'pushChanges';
       plannedFailures.push({ failure, method: method ?? defaultMethod });
+    },
+    clearFailures() {
+      plannedFailures.length = 0;
     },
 
     async getAccountStatus() {

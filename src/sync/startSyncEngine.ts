@@ -4,7 +4,12 @@ import type { Services } from '../services/Services';
 import { readAssetTransfers, registerPresentFiles } from './assetTransfers';
 import { createSyncSession } from './createSyncSession';
 import type { SyncListener, SyncServices } from './syncContext';
-import { isStopped, type SyncStatus, type SyncSummary } from './syncStatus';
+import {
+  isPaused,
+  isStopped,
+  type SyncStatus,
+  type SyncSummary,
+} from './syncStatus';
 
 /** Lets a run of edits share one push. */
 export const EDIT_DELAY_MS = 1000;
@@ -116,8 +121,8 @@ export function startSyncEngine(
 
   function syncNow() {
     session.clearAssetBackoff();
-    if (throttleEndUptimeMs <= clock.getUptimeMs() && !isStopped(status)) {
-      setStatus('syncing');
+    if (throttleEndUptimeMs <= clock.getUptimeMs() && !isPaused(status)) {
+      setStatus(status === 'off' ? 'starting' : 'syncing');
     }
     requestCycle();
   }

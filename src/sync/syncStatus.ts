@@ -1,5 +1,5 @@
 export type SyncStatus =
-  /** The first account check has not finished. */
+  /** The account check has not finished. */
   | 'starting'
   | 'syncing'
   | 'synced'

@@ -4,6 +4,15 @@ import type { RootState } from '../store';
 
 export type { AssetTransfer };
 
+/** While sync is off or paused, nothing is in transit. */
+const TRANSFERS_WHILE_STOPPED: Record<AssetTransfer, AssetTransfer | null> = {
+  uploading: null,
+  uploadFailed: null,
+  downloading: 'unavailable',
+  downloadFailed: 'downloadFailed',
+  unavailable: 'unavailable',
+};
+
 export const selectSyncSummary = (state: RootState) => state.sync.summary;
 
 /** Returns null when the asset has no transfer to report. */
@@ -12,10 +21,7 @@ export function selectAssetTransfer(
   assetId: string,
 ): AssetTransfer | null {
   const transfer = state.sync.transfers[assetId] ?? null;
-  if (transfer === null || !isStopped(state.sync.summary.status)) {
-    return transfer;
-  }
-  // While sync is off or paused, a file is either here or out of reach.
-  const hasFile = transfer === 'uploading' || transfer === 'uploadFailed';
-  return hasFile ? null : 'unavailable';
+  return transfer && isStopped(state.sync.summary.status)
+    ? TRANSFERS_WHILE_STOPPED[transfer]
+    : transfer;
 }
