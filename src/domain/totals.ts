@@ -1,6 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import Decimal from 'decimal.js';
-import { groupBy, partition } from 'es-toolkit/array';
+import { countBy, groupBy, partition } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { toCalendarDate, toLocalDate, type CalendarDate } from './calendarDate';
 import type { Category } from './category';
@@ -15,6 +15,7 @@ const MONTHS_PER_YEAR = 12;
 
 // The default of 20 digits would round a sum of many 14-digit prices.
 const Amount = Decimal.clone({ precision: 40 });
+const ZERO = new Amount(0);
 
 export type PricedLicense = License & { price: string; currency: Currency };
 
@@ -46,9 +47,13 @@ export interface RenewalForecast {
   undatedCount: number;
 }
 
+/** Parses each distinct amount once, since prices repeat and parsing is slow. */
 export function sumAmounts(amounts: readonly string[]): string {
-  return amounts
-    .reduce((sum, amount) => sum.plus(amount), new Amount(0))
+  return Object.entries(countBy(amounts, amount => amount))
+    .reduce(
+      (sum, [amount, count]) => sum.plus(new Amount(amount).times(count)),
+      ZERO,
+    )
     .toFixed();
 }
 
@@ -152,7 +157,7 @@ export function forecastRenewalCosts(
   const sumsBySchedule = new Map<readonly CalendarDate[], Decimal>();
   for (const subscription of datedSubscriptions) {
     const dates = listRenewals(subscription);
-    const sum = sumsBySchedule.get(dates) ?? new Amount(0);
+    const sum = sumsBySchedule.get(dates) ?? ZERO;
     sumsBySchedule.set(dates, sum.plus(subscription.price));
   }
   const payments = [...sumsBySchedule].flatMap(([dates, sum]) =>
@@ -163,8 +168,11 @@ export function forecastRenewalCosts(
   const firstMonth = toLocalDate(getMonthStart(thresholds.today));
   const months = range(MONTHS_PER_YEAR).map(monthCount => {
     const month = toCalendarDate(addMonths(firstMonth, monthCount));
-    const amounts = paymentsByMonth[month]?.map(({ sum }) => sum.toFixed());
-    return { month, amount: sumAmounts(amounts ?? []) };
+    const monthSum = (paymentsByMonth[month] ?? []).reduce(
+      (sum, payment) => sum.plus(payment.sum),
+      ZERO,
+    );
+    return { month, amount: monthSum.toFixed() };
   });
   return {
     months,

@@ -16,7 +16,7 @@ export function LegendRow({ name, amount, color }: LegendRowProps) {
     <View accessible aria-label={`${name}, ${amount}`} style={styles.row}>
       {color && <ColorDot color={color} size={10} />}
       <View style={styles.rowTitles}>
-        <AppText numberOfLines={2} style={styles.rowName}>
+        <AppText numberOfLines={2} style={[styles.rowName, styles.legendName]}>
           {name}
         </AppText>
         <AppText style={styles.amount}>{amount}</AppText>

@@ -20,7 +20,7 @@ export const useStyles = createThemedStyles(theme => {
       gap: spacing.md,
       paddingTop: spacing.lg,
     },
-    columns: { flexDirection: 'row', gap: spacing.lg },
+    columns: { flexDirection: 'row', gap: spacing.md },
     column: { gap: spacing.md },
     halfWidth: { flex: 1 },
 
@@ -43,8 +43,12 @@ export const useStyles = createThemedStyles(theme => {
       outlineOffset: -2,
     },
     // The amount wraps below the name when the name would get less than this.
-    rowName: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
-    amount: { fontFamily: fonts.semiBold, fontVariant: ['tabular-nums'] },
+    rowName: { flexGrow: 1, flexShrink: 1, flexBasis: 128, minWidth: 0 },
+    amount: {
+      marginLeft: 'auto',
+      fontFamily: fonts.semiBold,
+      fontVariant: ['tabular-nums'],
+    },
     footnote: { paddingHorizontal: spacing.xs },
 
     donutWithLegend: {
@@ -55,7 +59,7 @@ export const useStyles = createThemedStyles(theme => {
       columnGap: spacing.xxl,
       rowGap: spacing.lg,
     },
-    legend: { flexGrow: 1, flexShrink: 1, flexBasis: 240, gap: spacing.sm },
+    legend: { flexGrow: 1, flexShrink: 1, flexBasis: 200, gap: spacing.sm },
     mergedCategories: {
       gap: spacing.sm,
       marginLeft: spacing.xs,
@@ -63,6 +67,7 @@ export const useStyles = createThemedStyles(theme => {
       borderLeftWidth: 2,
       borderLeftColor: colors.separator,
     },
+    legendName: { flexBasis: 72 },
     table: { gap: spacing.sm },
     disclosure: {
       minHeight: sizes.touchTarget,
