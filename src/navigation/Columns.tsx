@@ -37,7 +37,8 @@ export function Columns({ state, children }: ColumnsProps) {
           <Sidebar openRouteName={state.routes[1]?.name} />
         </View>
       )}
-      {layout !== 'phone' && (
+      {/* The dashboard takes the list's width for its charts. */}
+      {layout !== 'phone' && topRouteName !== 'Dashboard' && (
         <View style={styles.listColumn}>
           <LicenseList
             selectedLicenseId={findSelectedLicenseId(state)}

@@ -37,7 +37,7 @@ export const Sidebar = memo(function Sidebar({ openRouteName }: SidebarProps) {
   const { colors, spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
-  const { openRoute } = useAppNavigation();
+  const { openList, openRoute } = useAppNavigation();
   const currentScope = useAppSelector(selectScope);
   const licenseCount = useAppSelector(state => selectLicenses(state).length);
   const categories = useAppSelector(selectCategories);
@@ -45,9 +45,11 @@ export const Sidebar = memo(function Sidebar({ openRouteName }: SidebarProps) {
   const statusCounts = useAppSelector(selectStatusCounts);
 
   function getScopeProps(scope: ListScope) {
+    const isListHidden = openRouteName === 'Dashboard';
     return {
-      isSelected: isEqual(scope, currentScope),
-      onPress: () => dispatch(scopeChanged(scope)),
+      isSelected: !isListHidden && isEqual(scope, currentScope),
+      onPress: () =>
+        isListHidden ? openList(scope) : dispatch(scopeChanged(scope)),
     };
   }
 
