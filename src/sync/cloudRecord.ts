@@ -11,9 +11,11 @@ import type { SyncChange } from '../services/SyncStore';
 /** Raise it when an earlier release would misread a body that it accepts. */
 const FORMAT_VERSION = 1;
 
-const bodySchema = z.object({
+/** Every format keeps this field. */
+const timestampSchema = z.object({ updatedAt: z.int() });
+
+const bodySchema = timestampSchema.extend({
   formatVersion: z.literal(FORMAT_VERSION),
-  updatedAt: z.int(),
   versionId: z.string().min(1),
   ancestorVersionIds: z.array(z.string()),
   purged: z.boolean(),
@@ -57,14 +59,19 @@ export function encodeRecord(record: StoredRecord): SyncChange {
   };
 }
 
-function parseBody(text: string): z.infer<typeof bodySchema> | null {
+function parseBody<Body>(text: string, schema: z.ZodType<Body>): Body | null {
   try {
     const body = JSON.parse(text);
     // The schema's output would lack the payload's other fields.
-    return bodySchema.safeParse(body).success ? body : null;
+    return schema.safeParse(body).success ? body : null;
   } catch {
     return null;
   }
+}
+
+/** Works on a body of any format. Returns null for a corrupt one. */
+export function readUpdatedAt(text: string): number | null {
+  return parseBody(text, timestampSchema)?.updatedAt ?? null;
 }
 
 /** Returns null when the record is invalid or has a later format. */
@@ -74,7 +81,7 @@ export function decodeRecord({
   changeTag,
 }: SyncChange): RemoteVersion | null {
   const key = parseRecordName(name);
-  const body = parseBody(text);
+  const body = parseBody(text, bodySchema);
   if (!key || !body) {
     return null;
   }

@@ -1,5 +1,5 @@
-import { queueRecords } from '../database/outboxRepository';
-import { updateChangeTags } from '../database/recordRepository';
+import { dequeueRecords, queueRecords } from '../database/outboxRepository';
+import { findRecords, updateChangeTags } from '../database/recordRepository';
 import {
   deleteSkippedRecords,
   insertSkippedRecords,
@@ -12,6 +12,7 @@ import { readAssetTransfers } from './assetTransfers';
 import {
   decodeRecord,
   parseRecordName,
+  readUpdatedAt,
   type RemoteVersion,
 } from './cloudRecord';
 import { mergeVersions } from './mergeVersions';
@@ -39,22 +40,28 @@ export function readIncomingRecord(
 }
 
 /**
- * A local edit may replace an unreadable record in the cloud, hence the change
- * tag. It never lists that version as an ancestor, so a device that can read
- * both versions reports the conflict.
+ * Only a later local version replaces an unreadable one in the cloud. It never
+ * lists that one as an ancestor, so a device that can read both reports the
+ * conflict. An earlier local version stays here until this device can.
  */
 async function skipRecords(
   transaction: Transaction,
   records: readonly CloudRecord[],
 ): Promise<void> {
+  const remotes = records.flatMap(({ name, body, changeTag }) => {
+    const key = parseRecordName(name);
+    return key ? { ...key, changeTag, updatedAt: readUpdatedAt(body) } : [];
+  });
+  const findRecord = await findRecords(transaction, remotes);
+  const winningRemotes = remotes.filter(remote => {
+    const local = findRecord(remote);
+    return (
+      local && remote.updatedAt !== null && remote.updatedAt >= local.updatedAt
+    );
+  });
   await insertSkippedRecords(transaction, records);
-  await updateChangeTags(
-    transaction,
-    records.flatMap(({ name, changeTag }) => {
-      const key = parseRecordName(name);
-      return key ? { ...key, changeTag } : [];
-    }),
-  );
+  await updateChangeTags(transaction, remotes);
+  await dequeueRecords(transaction, winningRemotes);
 }
 
 export async function applyIncomingRecords(

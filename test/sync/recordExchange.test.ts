@@ -165,7 +165,7 @@ describe('an unreadable record', () => {
     ]);
   });
 
-  test('stays stored, and is no ancestor of an edit over it', async () => {
+  test('stays stored, and is no ancestor of a later edit over it', async () => {
     const { cloud, phone } = await launchDevicePair();
     rewriteCloudRecord(cloud, toLaterFormat);
     const { body } = cloud.records.get(RECORD_NAME);
@@ -179,6 +179,17 @@ describe('an unreadable record', () => {
     expect(
       await queryDatabase(phone.services, 'SELECT body FROM skipped_records'),
     ).toEqual([{ body }]);
+  });
+
+  test('is not replaced by an earlier version after a reset', async () => {
+    const { cloud, phone } = await launchDevicePair();
+    rewriteCloudRecord(cloud, toLaterFormat);
+    const expected = cloud.records.get(RECORD_NAME);
+    cloud.expireTokens();
+
+    await phone.sync();
+
+    expect(cloud.records.get(RECORD_NAME)).toEqual(expected);
   });
 
   test('is offered back by a release that can read it', async () => {
