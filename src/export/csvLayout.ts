@@ -10,17 +10,20 @@ export const CSV_COLUMNS: readonly CsvColumn[] = [
 /** Headers that only Keyfolio writes. Any one of them identifies its CSV. */
 const SIGNATURE_HEADERS = ['key1label', 'licenseename', 'updatemode'];
 
+const ESCAPED_FIRST_CHARACTERS = ['=', '+', '-', '@', "'"];
+
 /**
  * A leading apostrophe protects a cell that a spreadsheet would run as a
  * formula, and one whose outer whitespace an import would trim.
  */
 export function escapeCell(text: string): string {
-  const needsEscape = /^[=+\-@']/.test(text) || text.trim() !== text;
+  const needsEscape =
+    ESCAPED_FIRST_CHARACTERS.includes(text.charAt(0)) || text.trim() !== text;
   return needsEscape ? `'${text}` : text;
 }
 
 export function unescapeCell(cell: string): string {
-  const text = cell.trim();
+  const text = cell && cell.trim();
   return text[0] === "'" ? cell.trimStart().slice(1) : text;
 }
 

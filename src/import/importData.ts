@@ -39,6 +39,7 @@ export type FailureReason =
   | 'nameTooLong'
   | 'notLicense'
   | 'repeatedHeader'
+  | 'totalRow'
   | 'licenseTooLarge'
   | 'invalidRecord';
 

@@ -4,7 +4,7 @@ import type { MatchHeader } from './suggestTargets';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 32_000;
-const SAMPLE_ROW_COUNT = 30;
+const SAMPLE_ROW_COUNT = 20;
 
 export interface HeaderRow {
   delimiter: string;
@@ -30,7 +30,7 @@ function findHeaderRow(
     rowNumber: index + 1,
     cells,
     knownHeaderCount: new Set(
-      cells.flatMap(cell => matchHeader(cell)?.field ?? []),
+      cells.filter(Boolean).flatMap(cell => matchHeader(cell)?.field ?? []),
     ).size,
     width: cells.filter(cell => cell.trim()).length,
   }));

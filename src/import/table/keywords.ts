@@ -5,9 +5,17 @@ import type {
   UpdateMode,
 } from '../../domain/license';
 
+/** Chinese and Japanese keyboards type digits and letters at full width. */
+export function toHalfWidth(text: string): string {
+  return /[\uff00-\uffef]/.test(text) ? text.normalize('NFKC') : text;
+}
+
 /** Drops case, accents, spaces and punctuation: `One-time` is `onetime`. */
 export function normalizeKeyword(text: string): string {
-  return foldText(text).replace(/[^a-z0-9\u0400-\u04ff\u4e00-\u9fff]/g, '');
+  return foldText(toHalfWidth(text)).replace(
+    /[^a-z0-9\u0400-\u04ff\u4e00-\u9fff]/g,
+    '',
+  );
 }
 
 /** Returns a parser that gives the value whose list of keywords has the text. */

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../../domain/calendarDate';
 import { foldText } from '../../domain/foldText';
+import { toHalfWidth } from './keywords';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 
@@ -8,10 +9,15 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 /** The date under each order, or null where that order gives no date. */
 export type DateReadings = Record<DateOrder, CalendarDate | null>;
 
+/** Most cells. Every month has these days, so they need no further check. */
+const PLAIN_ISO_DATE = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|1\d|2[0-8])$/;
 const YEAR_FIRST = /^(\d{4})[-/.年] ?(\d\d?)[-/.月] ?(\d\d?)[.日]?$/;
 const COMPACT = /^((?:19|20)\d\d)(\d\d)(\d\d)$/;
 const YEAR_LAST = /^(\d\d?)[-/. ] ?(\d\d?)[-/. ] ?(\d{4}|\d\d)\.?$/;
 const UNIX_SECONDS = /^\d{9,10}$/;
+/** What a spreadsheet writes for a date in a cell that is formatted as a number. */
+const SERIAL_DAYS = /^[2-6]\d{4}(\.\d+)?$/;
+const UNIX_EPOCH_SERIAL_DAYS = 25_569;
 const TIME_SUFFIX = /(T|,? +(at )?)\d\d?:\d\d.*$/i;
 const FILLER_WORD = /^(st|nd|rd|th|of|de|г|(mon|tue|wed|thu|fri|sat|sun).*)$/;
 
@@ -69,19 +75,29 @@ function parseDateWithMonthName(text: string): CalendarDate | null {
     : null;
 }
 
+function toUtcDate(unixSeconds: number): CalendarDate {
+  return new Date(unixSeconds * 1000).toISOString().slice(0, 10);
+}
+
 function parseUnambiguousDate(text: string): CalendarDate | null {
   const match = YEAR_FIRST.exec(text) ?? COMPACT.exec(text);
   if (match) {
     return buildDate(match[1], match[2], match[3]);
   }
+  if (SERIAL_DAYS.test(text)) {
+    return toUtcDate((Number(text) - UNIX_EPOCH_SERIAL_DAYS) * 86_400);
+  }
   return UNIX_SECONDS.test(text)
-    ? new Date(Number(text) * 1000).toISOString().slice(0, 10)
+    ? toUtcDate(Number(text))
     : parseDateWithMonthName(text);
 }
 
 /** A time of day is dropped, and the date stays as it is written. */
 export function parseDate(cell: string): DateReadings {
-  const text = cell.includes(':') ? cell.replace(TIME_SUFFIX, '') : cell;
+  if (PLAIN_ISO_DATE.test(cell)) {
+    return { dayFirst: cell, monthFirst: cell };
+  }
+  const text = toHalfWidth(cell).replace(TIME_SUFFIX, '');
   const match = YEAR_LAST.exec(text);
   if (match) {
     return {

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import {
   CURRENCIES,
   getFractionDigitCount,
@@ -5,6 +6,7 @@ import {
   PRICE_PATTERN,
   type Currency,
 } from '../../domain/money';
+import { toHalfWidth } from './keywords';
 
 export const DECIMAL_SEPARATORS = ['point', 'comma'] as const;
 
@@ -24,12 +26,14 @@ const SYMBOLS: Record<Currency, string[]> = {
   SEK: ['kr'],
   DKK: ['kr'],
   NOK: ['kr'],
-  JPY: ['¥', '￥', 'jp¥', '円'],
-  CNY: ['¥', '￥', 'cn¥', '元', 'rmb'],
+  JPY: ['¥', 'jp¥', '円'],
+  CNY: ['¥', 'cn¥', '元', 'rmb'],
   TRY: ['₺', 'tl'],
   RUB: ['₽', 'руб', 'р'],
 };
 
+/** Most cells, which need no further parsing. */
+const PLAIN_PRICE = /^[1-9]\d{0,11}(\.\d\d)?$/;
 const PRICE_PARTS = /^(\D*?)([.,]?\d(?:[\d.,'’\s]*\d)?)(?:[.,:][-–]+)?(\D*)$/;
 const AMOUNT_PATTERNS = {
   point: /^(\d*|[1-9]\d{0,2}(?:[,'’\s]\d{3})+)(?:\.(\d+))?$/,
@@ -38,7 +42,9 @@ const AMOUNT_PATTERNS = {
 
 /** Returns the currencies that every code and symbol in `text` allows. */
 export function parseCurrency(text: string): readonly Currency[] {
-  const markers = text.toLowerCase().match(/[a-z]*[$¥]|[^\s.()$¥]+/g);
+  const markers = toHalfWidth(text)
+    .toLowerCase()
+    .match(/[a-z]*[$¥]|[^\s.()$¥]+/g);
   if (!markers) {
     return CURRENCIES;
   }
@@ -49,6 +55,9 @@ export function parseCurrency(text: string): readonly Currency[] {
     ),
   );
 }
+
+/** Prices differ from row to row, but their symbols rarely do. */
+const parseAffixes = memoize(parseCurrency);
 
 function parseAmount(text: string, separator: DecimalSeparator): string | null {
   const match = AMOUNT_PATTERNS[separator].exec(text);
@@ -81,7 +90,13 @@ export function toStoredPrice(
 }
 
 export function parsePrice(cell: string): PriceReadings {
-  const match = PRICE_PARTS.exec(/^(free|gratis)$/i.test(cell) ? '0' : cell);
+  if (PLAIN_PRICE.test(cell)) {
+    const comma = cell.includes('.') ? null : cell;
+    return { point: cell, comma, currencies: CURRENCIES };
+  }
+  const match = PRICE_PARTS.exec(
+    /^(free|gratis)$/i.test(cell) ? '0' : toHalfWidth(cell),
+  );
   const [, prefix = '', digits = '', suffix = ''] = match ?? [];
   const isNegative = /[-−(]/.test(prefix) || suffix.includes('-');
   if (!match || isNegative) {
@@ -90,6 +105,6 @@ export function parsePrice(cell: string): PriceReadings {
   return {
     point: parseAmount(digits, 'point'),
     comma: parseAmount(digits, 'comma'),
-    currencies: parseCurrency(`${prefix} ${suffix}`),
+    currencies: parseAffixes(`${prefix} ${suffix}`),
   };
 }

@@ -3,13 +3,25 @@ import { isWithinLength, MAX_NAME_LENGTH } from '../../domain/limits';
 import type { FailedRow, FailureReason } from '../importData';
 import type { TableRow } from '../importSource';
 import { parseItemType } from './keywords';
+import { parsePrice } from './parsePrice';
 import type { TableLayout } from './RowDraft';
+
+/** A line that only separates or encloses the rows, such as `-----`. */
+const RULE_PATTERN = /^[-=_*~`]{3,}$/;
+const TOTAL_PATTERN = /^((grand |sub)?totals?|sum|summe|gesamt):?$/i;
+
+function hasOnlyAmounts(cells: readonly string[], name: string): boolean {
+  return cells
+    .filter(cell => cell && cell !== name)
+    .map(parsePrice)
+    .every(({ point, comma }) => point ?? comma);
+}
 
 /** Separates the rows that cannot be licenses, so that they decide nothing. */
 export function partitionRows(
   rows: readonly TableRow[],
   headers: readonly string[],
-  { name: nameIndex = -1, itemType }: TableLayout['columnIndexes'],
+  { name: nameIndex = -1, itemType, key1 = -1 }: TableLayout['columnIndexes'],
 ) {
   const parseItemTypeCell = memoize(parseItemType);
   function findFailure({ cells }: TableRow): FailureReason | undefined {
@@ -20,7 +32,7 @@ export function partitionRows(
     ) {
       return 'notLicense';
     }
-    if (!name) {
+    if (!name || (RULE_PATTERN.test(name) && cells.join('') === name)) {
       return 'nameMissing';
     }
     if (
@@ -28,6 +40,13 @@ export function partitionRows(
       cells.every((cell, index) => cell === headers[index])
     ) {
       return 'repeatedHeader';
+    }
+    if (
+      TOTAL_PATTERN.test(name) &&
+      !cells[key1] &&
+      hasOnlyAmounts(cells, name)
+    ) {
+      return 'totalRow';
     }
     return isWithinLength(name, MAX_NAME_LENGTH) ? undefined : 'nameTooLong';
   }

@@ -29,13 +29,15 @@ export async function parseCsvSource(
   }
   const text = rawText.split('\r\n').join('\n').split('\r').join('\n');
   const matchHeader = createHeaderMatcher(...spellingTables);
-  const header = findHeader(text, matchHeader);
+  const header = /[^\s,;|]/.test(text) && findHeader(text, matchHeader);
   if (!header) {
     throw new ImportError('emptyFile', 'The text has no cell with a value');
   }
 
   const isOwnExport = isKeyfolioHeader(header.cells);
-  const cleanCell = isOwnExport ? unescapeCell : (cell: string) => cell.trim();
+  const cleanCell = isOwnExport
+    ? unescapeCell
+    : (cell: string) => cell && cell.trim();
   const rows = await parseCsvRows(text, header, cleanCell, task);
   const table = buildTable(rows);
   if (header.knownHeaderCount === 0) {

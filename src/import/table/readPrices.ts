@@ -29,9 +29,10 @@ function intersectCurrencies(
   left: readonly Currency[],
   right: readonly Currency[],
 ): readonly Currency[] {
-  return left === CURRENCIES
-    ? right
-    : left.filter(currency => right.includes(currency));
+  if (left === CURRENCIES || right === CURRENCIES) {
+    return left === CURRENCIES ? right : left;
+  }
+  return left.filter(currency => right.includes(currency));
 }
 
 function readPriceColumn(

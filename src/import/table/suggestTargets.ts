@@ -17,6 +17,8 @@ interface HeaderMatch {
 
 export type MatchHeader = (header: string) => HeaderMatch | undefined;
 
+/** Spares the header search from normalizing long cells of data. */
+const MAX_HEADER_LENGTH = 100;
 const SUFFIX_RANK_PENALTY = 1000;
 const EMPTY_COLUMN_RANK_PENALTY = 10_000;
 
@@ -42,6 +44,9 @@ export function createHeaderMatcher(
   }
 
   return header => {
+    if (header.length > MAX_HEADER_LENGTH) {
+      return undefined;
+    }
     const exactMatch = matches.get(normalizeKeyword(header));
     // A suffix in brackets is a unit or a hint, as in `Price (EUR)`.
     const match = matches.get(normalizeKeyword(header.split(/[([]/)[0] ?? ''));

@@ -85,6 +85,7 @@ export function LicenseItem({
           title={license.name}
           subtitle={subtitle}
           badge={badge}
+          isExpanded={isExpanded}
           tone={isImported ? 'success' : 'warning'}
         />
         {warnings.map((warning, index) => (

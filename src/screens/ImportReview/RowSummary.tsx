@@ -1,6 +1,9 @@
+import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
+import { faChevronUp } from '@fortawesome/free-solid-svg-icons/faChevronUp';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
 import { Badge } from '../../components/Badge/Badge';
+import { Icon } from '../../components/Icon/Icon';
 import type { StatusTone } from '../../styles/colors';
 import { useStyles } from './styles';
 
@@ -9,9 +12,17 @@ interface RowSummaryProps {
   subtitle: string;
   badge: string;
   tone: StatusTone;
+  /** Absent for a row that has no details to show. */
+  isExpanded?: boolean;
 }
 
-export function RowSummary({ title, subtitle, badge, tone }: RowSummaryProps) {
+export function RowSummary({
+  title,
+  subtitle,
+  badge,
+  tone,
+  isExpanded,
+}: RowSummaryProps) {
   const styles = useStyles();
   return (
     <View style={styles.rowSummary}>
@@ -24,6 +35,13 @@ export function RowSummary({ title, subtitle, badge, tone }: RowSummaryProps) {
         </AppText>
       </View>
       <Badge label={badge} tone={tone} style={styles.rowBadge} />
+      {isExpanded !== undefined && (
+        <Icon
+          icon={isExpanded ? faChevronUp : faChevronDown}
+          size={12}
+          tone="secondary"
+        />
+      )}
     </View>
   );
 }
