@@ -26,6 +26,11 @@
       * {
         scrollbar-width: none;
       }
+      /* A covered screen keeps its size, or its list would mount every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       textarea {
         field-sizing: content;
       }

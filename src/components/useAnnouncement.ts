@@ -1,11 +1,13 @@
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { ConcealmentContext } from './ConcealmentContext';
 
 /** Has VoiceOver speak `message` when it changes. iOS has no live regions. */
 export function useAnnouncement(message: string | undefined): void {
+  const isConcealed = useContext(ConcealmentContext);
   useEffect(() => {
-    if (message) {
+    if (message && !isConcealed) {
       AccessibilityInfo.announceForAccessibility(message);
     }
-  }, [message]);
+  }, [isConcealed, message]);
 }

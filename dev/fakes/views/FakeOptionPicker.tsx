@@ -1,4 +1,5 @@
-import { Pressable, ScrollView } from 'react-native';
+import { useRef } from 'react';
+import { Pressable, ScrollView, type LayoutChangeEvent } from 'react-native';
 import { AppText } from '../../../src/components/AppText/AppText';
 import type { OptionPickerProps } from '../../../src/services/NativeViews';
 import { useStyles } from './styles';
@@ -10,8 +11,18 @@ export function FakeOptionPicker({
   onChange,
 }: OptionPickerProps) {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+
+  function centerOption({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    scrollRef.current?.scrollTo({
+      y: layout.y - 2 * layout.height,
+      animated: false,
+    });
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       role="radiogroup"
       aria-label={accessibilityLabel}
       style={styles.optionList}>
@@ -22,6 +33,7 @@ export function FakeOptionPicker({
             key={option.value}
             role="radio"
             aria-label={option.label}
+            onLayout={isChecked ? centerOption : undefined}
             aria-checked={isChecked}
             onPress={() => onChange(option.value)}
             style={[styles.option, isChecked && styles.checkedOption]}>

@@ -8,6 +8,7 @@ import { useStyles } from './styles';
 
 interface ListRowProps {
   title: string;
+  titleLineCount?: number;
   subtitle?: string;
   value?: string;
   leading?: ReactNode;
@@ -26,6 +27,7 @@ interface ListRowProps {
 
 export function ListRow({
   title,
+  titleLineCount,
   subtitle,
   value,
   leading,
@@ -44,6 +46,7 @@ export function ListRow({
       {leading}
       <View style={styles.titles}>
         <AppText
+          numberOfLines={titleLineCount}
           variant={isEmphasized ? 'rowTitle' : 'input'}
           tone={isDestructive ? 'danger' : 'primary'}>
           {title}

@@ -23,6 +23,7 @@ export function FileRow({ file }: FileRowProps) {
   return (
     <ListRow
       title={file.title}
+      titleLineCount={2}
       subtitle={summary}
       isEmphasized
       hasChevron={!canRetry}

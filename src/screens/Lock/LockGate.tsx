@@ -1,6 +1,7 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, View, type FocusEvent } from 'react-native';
 import { ActivityContext } from '../../components/ActivityContext';
+import { ConcealmentContext } from '../../components/ConcealmentContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsLocked } from '../../store/selectors/lock';
 import { Lock } from './Lock';
@@ -37,7 +38,9 @@ export function LockGate({ children }: LockGateProps) {
         onStartShouldSetResponderCapture={handleTouchCapture}
         onMoveShouldSetResponderCapture={handleTouchCapture}
         style={[styles.fill, isLocked && styles.concealed]}>
-        <ActivityContext value={reportActivity}>{children}</ActivityContext>
+        <ActivityContext value={reportActivity}>
+          <ConcealmentContext value={isLocked}>{children}</ConcealmentContext>
+        </ActivityContext>
       </View>
       {isLocked && <KeyboardDismissal />}
       {isLocked && <Lock />}
