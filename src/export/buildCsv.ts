@@ -6,6 +6,8 @@ import { CSV_COLUMNS, escapeCell, type CsvColumn } from './csvLayout';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_END = '\r\n';
+/** A spreadsheet that splits at `;` or a tab must not find a formula after it. */
+const QUOTED_CHARACTERS = [',', '"', '\n', '\r', ';', '\t'];
 
 function serializeCustomFields({ customFields }: License): string | null {
   return customFields.length === 0
@@ -18,7 +20,7 @@ function serializeCustomFields({ customFields }: License): string | null {
 function buildCells(
   license: License,
   categoriesById: CategoriesById,
-): (string | null)[] {
+): string[] {
   const { keys } = license;
   const cells: Record<CsvColumn, string | null | undefined> = {
     name: license.name,
@@ -54,8 +56,16 @@ function buildCells(
   };
   return CSV_COLUMNS.map(column => {
     const text = cells[column];
-    return text ? escapeCell(text) : null;
+    return text ? escapeCell(text) : '';
   });
+}
+
+function buildLine(cells: string[]): string {
+  const text = cells.join('');
+  // Most rows need no quotes, and a join is several times faster on Hermes.
+  return QUOTED_CHARACTERS.some(character => text.includes(character))
+    ? Papa.unparse([cells], { quotes: cells.map(Boolean) })
+    : cells.join();
 }
 
 export async function buildCsv(
@@ -65,9 +75,10 @@ export async function buildCsv(
 ): Promise<string> {
   const parts = [BYTE_ORDER_MARK + CSV_COLUMNS.join()];
   await forEachChunk(licenses, task, chunk => {
-    const rows = chunk.map(license => buildCells(license, categoriesById));
-    // Quotes also keep a spreadsheet that splits at `;` from finding a formula.
-    parts.push(Papa.unparse(rows, { newline: LINE_END, quotes: true }));
+    const lines = chunk.map(license =>
+      buildLine(buildCells(license, categoriesById)),
+    );
+    parts.push(lines.join(LINE_END));
   });
   return parts.join(LINE_END) + LINE_END;
 }

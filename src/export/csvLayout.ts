@@ -10,7 +10,7 @@ export const CSV_COLUMNS: readonly CsvColumn[] = [
 /** Headers that only Keyfolio writes. Any one of them identifies its CSV. */
 const SIGNATURE_HEADERS = ['key1label', 'licenseename', 'updatemode'];
 
-const ESCAPED_FIRST_CHARACTERS = ['=', '+', '-', '@', "'"];
+const ESCAPED_FIRST_CHARACTERS = "=+-@'";
 
 /**
  * A leading apostrophe protects a cell that a spreadsheet would run as a
@@ -18,7 +18,7 @@ const ESCAPED_FIRST_CHARACTERS = ['=', '+', '-', '@', "'"];
  */
 export function escapeCell(text: string): string {
   const needsEscape =
-    ESCAPED_FIRST_CHARACTERS.includes(text.charAt(0)) || text.trim() !== text;
+    ESCAPED_FIRST_CHARACTERS.includes(text[0] ?? ' ') || text.trim() !== text;
   return needsEscape ? `'${text}` : text;
 }
 

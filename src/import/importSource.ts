@@ -49,8 +49,8 @@ export interface TableSource {
 export type ImportSource = TableSource | { kind: 'records'; data: ImportData };
 
 /** Rejects with an `ImportError` when the file is not of the format. */
-export type ReadSource = (
+export type ReadSource<Source = ImportSource> = (
   file: ImportFile,
   services: ImportServices,
   task: Task,
-) => Promise<ImportSource>;
+) => Promise<Source>;

@@ -1,7 +1,7 @@
 import { readBundleHuntCsv } from './formats/bundleHunt';
 import { readKeyfolioFile } from './formats/keyfolio';
 import { readKeyKeeperCsv } from './formats/keyKeeper';
-import { readOnePasswordArchive } from './formats/onePassword';
+import { readOnePasswordFile } from './formats/onePassword';
 import { readOtherCsv } from './formats/otherCsv';
 import { ImportError } from './ImportError';
 import type {
@@ -25,7 +25,7 @@ export type FormatId = (typeof FORMAT_IDS)[number];
 const READERS: Record<FormatId, ReadSource> = {
   bundlehunt: readBundleHuntCsv,
   keykeeper: readKeyKeeperCsv,
-  '1pux': readOnePasswordArchive,
+  '1pux': readOnePasswordFile,
   csv: readOtherCsv,
   keyfolio: readKeyfolioFile,
 };

@@ -157,3 +157,12 @@ it.each([
 ])('refuses a file with %s', async (code, content) => {
   await expect(readContent(content, options)).rejects.toMatchObject({ code });
 });
+
+it('refuses a CSV file, and offers its table for mapping', async () => {
+  await expect(
+    readContent('Title\nDiskwise', { ...options, fileName: 'export.csv' }),
+  ).rejects.toMatchObject({
+    code: 'notOnePassword',
+    details: { source: { table: { headers: ['Title'] } } },
+  });
+});

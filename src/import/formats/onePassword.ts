@@ -9,6 +9,7 @@ import type { ReadSource, TableRow } from '../importSource';
 import { MAX_ROW_COUNT, MAX_TEXT_BYTES } from '../limits';
 import type { ColumnTarget } from '../table/columnTargets';
 import { forEachChunk } from '../task';
+import { readOtherCsv } from './otherCsv';
 import {
   licenseItemSchema,
   listItemCells,
@@ -91,11 +92,7 @@ function createDocumentCollector(
 }
 
 /** Reads the software licenses as a table, so that the same rules apply. */
-export const readOnePasswordArchive: ReadSource = async (
-  file,
-  services,
-  task,
-) => {
+const readArchive: ReadSource = async (file, services, task) => {
   const archive = await openArchive(services, file.path);
   const entry = archive.entriesByName.get(DATA_ENTRY_NAME);
   const { data } = exportSchema.safeParse(
@@ -144,4 +141,13 @@ export const readOnePasswordArchive: ReadSource = async (
     failedRows,
     files: { archive, entriesByAssetId },
   };
+};
+
+/** Refuses a CSV file, but with its table, so that the user can still map it. */
+export const readOnePasswordFile: ReadSource = async (file, services, task) => {
+  if (!/\.csv$/i.test(file.fileName)) {
+    return readArchive(file, services, task);
+  }
+  const source = await readOtherCsv(file, services, task);
+  throw new ImportError('notOnePassword', 'The file is a CSV file', { source });
 };

@@ -33,7 +33,7 @@ const SYMBOLS: Record<Currency, string[]> = {
 };
 
 /** Most cells, which need no further parsing. */
-const PLAIN_PRICE = /^[1-9]\d{0,11}(\.\d\d)?$/;
+const PLAIN_PRICE = /^([1-9]\d{0,11}(\.\d\d)?)( [A-Z]{3})?$/;
 const PRICE_PARTS = /^(\D*?)([.,]?\d(?:[\d.,'’\s]*\d)?)(?:[.,:][-–]+)?(\D*)$/;
 const AMOUNT_PATTERNS = {
   point: /^(\d*|[1-9]\d{0,2}(?:[,'’\s]\d{3})+)(?:\.(\d+))?$/,
@@ -90,9 +90,11 @@ export function toStoredPrice(
 }
 
 export function parsePrice(cell: string): PriceReadings {
-  if (PLAIN_PRICE.test(cell)) {
-    const comma = cell.includes('.') ? null : cell;
-    return { point: cell, comma, currencies: CURRENCIES };
+  const plainMatch = PLAIN_PRICE.exec(cell);
+  if (plainMatch) {
+    const point = plainMatch[1] ?? null;
+    const comma = plainMatch[2] ? null : point;
+    return { point, comma, currencies: parseAffixes(plainMatch[3] ?? '') };
   }
   const match = PRICE_PARTS.exec(
     /^(free|gratis)$/i.test(cell) ? '0' : toHalfWidth(cell),

@@ -39,6 +39,8 @@ it.each([
 
 it.each([
   ['000123', '000123'],
+  ['  "A, B" ', 'A, B'],
+  ['"A, ""B"", C"', 'A, "B", C'],
   ['"A""""B"', 'A""B'],
   ['C:\\new', 'C:\\new'],
   ['"line 1\r\nline 2"', 'line 1\nline 2'],

@@ -18,6 +18,19 @@ function buildTable([headerRow, ...rows]: TableRow[]): Table {
   return { headers, rows };
 }
 
+/** Papa takes `, "a, b"` for two unquoted cells, because of the space. */
+function unpadQuotedCells(text: string, delimiter: string): string {
+  if (!text.includes(' "')) {
+    return text;
+  }
+  const boundary = `[${delimiter}\n]`;
+  const quotedCell = new RegExp(
+    `(${boundary}) *("[^"]*(?:""[^"]*)*") *(?=${boundary}|$)`,
+    'g',
+  );
+  return text.replace(quotedCell, '$1$2');
+}
+
 export async function parseCsvSource(
   rawText: string,
   spellingTables: HeaderSpellings[],
@@ -38,7 +51,12 @@ export async function parseCsvSource(
   const cleanCell = isOwnExport
     ? unescapeCell
     : (cell: string) => cell && cell.trim();
-  const rows = await parseCsvRows(text, header, cleanCell, task);
+  const rows = await parseCsvRows(
+    unpadQuotedCells(text, header.delimiter),
+    header,
+    cleanCell,
+    task,
+  );
   const table = buildTable(rows);
   if (header.knownHeaderCount === 0) {
     table.unrecognizedHeaderRow = rows[0];
@@ -59,7 +77,7 @@ export async function parseCsvSource(
 
 export function createCsvReader(
   ...spellingTables: HeaderSpellings[]
-): ReadSource {
+): ReadSource<TableSource> {
   return async (file, { fileStore }, task) => {
     const bytes = await readLimitedBytes(fileStore, file.path);
     if (hasZipSignature(bytes)) {

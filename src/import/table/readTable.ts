@@ -114,7 +114,8 @@ export async function readTable(
 
   function isTooLarge({ cells, attachments }: TableRow, license: License) {
     const isSmall =
-      !attachments && cells.join().length + labelsLength < SAFE_TEXT_LENGTH;
+      !attachments?.length &&
+      cells.join().length + labelsLength < SAFE_TEXT_LENGTH;
     return !isSmall && !isWithinLicenseSize(JSON.stringify(license));
   }
 

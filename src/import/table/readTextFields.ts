@@ -1,3 +1,4 @@
+import { zipWith } from 'es-toolkit/array';
 import { z } from 'zod';
 import {
   CUSTOM_FIELD_TYPES,
@@ -6,6 +7,12 @@ import {
 import { isWithinLength, MAX_KEY_LENGTH } from '../../domain/limits';
 import { KEY_FIELDS, KEY_LABEL_FIELDS } from './columnTargets';
 import type { RowDraft } from './RowDraft';
+
+const KEY_COLUMNS = zipWith(
+  KEY_FIELDS,
+  KEY_LABEL_FIELDS,
+  (field, labelField) => ({ field, labelField }),
+);
 
 const WEB_URL_PATTERN = /^https?:\/\/[^\s/?#]\S*$/i;
 const HOST_PATTERN = /^[a-z\d-]+(\.[a-z\d-]+)*\.[a-z]{2,}([/?#]\S*)?$/i;
@@ -38,8 +45,7 @@ function parseCustomFields(cell: string) {
 }
 
 function readKeys(draft: RowDraft): void {
-  KEY_FIELDS.forEach((field, index) => {
-    const labelField = KEY_LABEL_FIELDS[index] ?? 'key1Label';
+  KEY_COLUMNS.forEach(({ field, labelField }) => {
     const keyValue = draft.getCell(field)?.trim();
     const label = draft.getCell(labelField);
     if (keyValue && isWithinLength(keyValue, MAX_KEY_LENGTH)) {

@@ -24,7 +24,7 @@ it.each(['=1+1', '+1', '-1', '@SUM(A1)', "'a"])(
     const device = await launchWithLicense({ keys: [buildKey(keyValue)] });
 
     expect(strFromU8(await exportBytes(device, 'csv'))).toContain(
-      `"'${keyValue}"`,
+      `,'${keyValue},`,
     );
   },
 );
@@ -86,4 +86,10 @@ it('refuses a backup that a restore would refuse', async () => {
   ).rejects.toMatchObject({
     code: 'backupTooLarge',
   });
+});
+
+it('quotes a CSV cell in which a formula follows a semicolon', async () => {
+  const device = await launchWithLicense({ notes: 'a;=1+1' });
+
+  expect(strFromU8(await exportBytes(device, 'csv'))).toContain(',"a;=1+1",');
 });
