@@ -21,7 +21,7 @@ import {
 } from './money';
 import { getCurrentExpiryDate } from './renewal';
 
-const OPTIONAL_TEXT_FIELDS = [
+export const OPTIONAL_TEXT_FIELDS = [
   'vendor',
   'version',
   'licenseeName',

@@ -7,8 +7,8 @@ import {
 } from '../database/assetRepository';
 import { deleteExpiredRevisions } from '../database/revisionRepository';
 import { readSyncState } from '../database/syncStateRepository';
-import { getErrorCode } from '../domain/errors';
 import type { Transaction } from '../services/Database';
+import { logFailure } from '../services/logFailure';
 import type { Services } from '../services/Services';
 import {
   getAssetDirectory,
@@ -64,12 +64,9 @@ async function deleteEntries(
   entryNames: readonly string[],
 ): Promise<void> {
   for (const entryName of entryNames) {
-    await fileStore.deletePath(`${directory}/${entryName}`).catch(error =>
-      logger.logError({
-        operation: 'deleteUnusedFile',
-        errorCode: getErrorCode(error),
-      }),
-    );
+    await fileStore
+      .deletePath(`${directory}/${entryName}`)
+      .catch(error => logFailure(logger, 'deleteUnusedFile', error));
   }
 }
 

@@ -1,4 +1,4 @@
-import { getErrorCode } from '../domain/errors';
+import { logFailure } from '../services/logFailure';
 import type { Services } from '../services/Services';
 
 export type TemporaryDirectoryServices = Pick<
@@ -17,11 +17,8 @@ export async function withTemporaryDirectory<Result>(
     return await work(directory);
   } finally {
     // A failure must not mask the result. The next launch deletes the rest.
-    await fileStore.deletePath(directory).catch(error =>
-      logger.logError({
-        operation: 'deleteTemporaryDirectory',
-        errorCode: getErrorCode(error),
-      }),
-    );
+    await fileStore
+      .deletePath(directory)
+      .catch(error => logFailure(logger, 'deleteTemporaryDirectory', error));
   }
 }

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverlay } from '../components/Overlay/OverlayContext';
-import { getErrorCode } from '../domain/errors';
+import { logFailure } from '../services/logFailure';
 import { useServices } from '../services/ServicesContext';
 
 /**
@@ -19,7 +19,7 @@ export function useActionRunner() {
         await action();
         return true;
       } catch (error) {
-        logger.logError({ operation, errorCode: getErrorCode(error) });
+        logFailure(logger, operation, error);
         showToast({ message: t('shell.actionFailed'), tone: 'danger' });
         return false;
       }

@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
-import { getErrorCode } from '../domain/errors';
 import {
   createApplicationMatcher,
   type ApplicationMatcher,
 } from '../files/applicationMatcher';
 import type { InstalledApplication } from '../services/InstalledApplications';
+import { logFailure } from '../services/logFailure';
 import { useServices } from '../services/ServicesContext';
 
 /** The matcher finds nothing until the installed applications are listed. */
@@ -13,12 +13,11 @@ export function useApplicationMatcher(): ApplicationMatcher {
   const [applications, setApplications] = useState<InstalledApplication[]>([]);
 
   useEffect(() => {
-    installedApplications.listApplications().then(setApplications, error =>
-      logger.logError({
-        operation: 'listApplications',
-        errorCode: getErrorCode(error),
-      }),
-    );
+    installedApplications
+      .listApplications()
+      .then(setApplications, error =>
+        logFailure(logger, 'listApplications', error),
+      );
   }, [installedApplications, logger]);
 
   return useMemo(() => createApplicationMatcher(applications), [applications]);

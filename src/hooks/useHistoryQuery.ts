@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { getErrorCode } from '../domain/errors';
+import { logFailure } from '../services/logFailure';
 import { useServices } from '../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import type { AppThunk } from '../store/store';
@@ -28,10 +28,7 @@ export function useHistoryQuery<Item>(
     dispatch(query).then(
       items => setResult({ items, hasFailed: false }),
       error => {
-        logger.logError({
-          operation: 'queryHistory',
-          errorCode: getErrorCode(error),
-        });
+        logFailure(logger, 'queryHistory', error);
         setResult({ hasFailed: true });
       },
     );

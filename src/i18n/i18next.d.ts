@@ -1,5 +1,5 @@
 import 'i18next';
-import type { english } from './english';
+import type english from './en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

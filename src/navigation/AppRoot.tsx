@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { ErrorScreen } from '../components/ErrorScreen/ErrorScreen';
 import { LoadingState } from '../components/LoadingState/LoadingState';
 import { OverlayProvider } from '../components/Overlay/OverlayProvider';
-import { getErrorCode } from '../domain/errors';
 import { LockGate } from '../screens/Lock/LockGate';
+import { logFailure } from '../services/logFailure';
 import { useServices } from '../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { startEnvironmentUpdates } from '../store/thunks/environment';
@@ -38,9 +38,7 @@ function LaunchedApp() {
   return (
     <ErrorBoundary
       FallbackComponent={RecoveryScreen}
-      onError={error =>
-        logger.logError({ operation: 'render', errorCode: getErrorCode(error) })
-      }>
+      onError={error => logFailure(logger, 'render', error)}>
       <LockGate>
         <OverlayProvider>
           <MenuCommandProvider>

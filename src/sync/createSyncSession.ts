@@ -1,4 +1,4 @@
-import { getErrorCode } from '../domain/errors';
+import { logFailure } from '../services/logFailure';
 import { SyncStoreError } from '../services/SyncStore';
 import { getBackoffMs } from './backoff';
 import { mergeSkippedRecords } from './incomingRecords';
@@ -109,7 +109,7 @@ export function createSyncSession(
         const nextDelayMs = status === 'syncing' ? 0 : POLL_INTERVAL_MS;
         return { status, nextDelayMs };
       } catch (error) {
-        logger.logError({ operation: 'sync', errorCode: getErrorCode(error) });
+        logFailure(logger, 'sync', error);
         failureCount += 1;
         return {
           status: getFailureStatus(error),

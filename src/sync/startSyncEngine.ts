@@ -1,5 +1,5 @@
 import { countWaitingChanges } from '../database/outboxRepository';
-import { getErrorCode } from '../domain/errors';
+import { logFailure } from '../services/logFailure';
 import type { Services } from '../services/Services';
 import { readAssetTransfers, registerPresentFiles } from './assetTransfers';
 import { createSyncSession } from './createSyncSession';
@@ -69,10 +69,7 @@ export function startSyncEngine(
       listener.onTransfersLoaded(transfers);
       listener.onSummaryChanged({ waitingChangeCount });
     } catch (error) {
-      logger.logError({
-        operation: 'reportPendingWork',
-        errorCode: getErrorCode(error),
-      });
+      logFailure(logger, 'reportPendingWork', error);
     }
   }
 

@@ -7,12 +7,13 @@ import {
   putAssets,
   type AssetRow,
 } from '../database/assetRepository';
-import { getErrorCode } from '../domain/errors';
 import { listAssetIds } from '../domain/license';
 import { getAssetPath, getRelativeAssetPath } from '../files/assetPaths';
 import { moveIntoLibrary } from '../files/copyIntoLibrary';
 import { withTemporaryDirectory } from '../files/temporaryDirectory';
 import type { Transaction } from '../services/Database';
+import { getErrorCode } from '../domain/errors';
+import { logFailure } from '../services/logFailure';
 import { toAssetTransfers } from './assetTransfers';
 import type { SyncContext, SyncServices } from './syncContext';
 import { hasErrorCode, isCycleFailure } from './syncFailures';
@@ -75,11 +76,12 @@ async function transferAsset(
     if (hasErrorCode(error, 'assetMissing')) {
       return { row: { id, localPath: null, syncState: 'unavailable' } };
     }
-    services.logger.logError({
-      operation: hasFile ? 'uploadAsset' : 'downloadAsset',
-      errorCode: getErrorCode(error),
-      recordId: id,
-    });
+    logFailure(
+      services.logger,
+      hasFile ? 'uploadAsset' : 'downloadAsset',
+      error,
+      id,
+    );
     return {
       row: { id, localPath: hasFile ? localPath : null, syncState: 'failed' },
       error,
@@ -148,10 +150,7 @@ export async function pushAssetTombstones({
       if (isCycleFailure(error)) {
         throw error;
       }
-      logger.logError({
-        operation: 'deleteAssets',
-        errorCode: getErrorCode(error),
-      });
+      logFailure(logger, 'deleteAssets', error);
     }
   }
 }

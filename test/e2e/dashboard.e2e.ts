@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openDestination, pressButton } from '../../dev/browser/pageActions';
 import { addCalendarDays, toCalendarDate } from '../../src/domain/calendarDate';
-import { PHONE_WIDTH, TABLET_WIDTH, usePreview } from './usePreview';
+import { PHONE_WIDTH, TABLET_WIDTH, setUpPreview } from './setUpPreview';
 
-const withPage = usePreview();
+const withPage = setUpPreview();
 
 async function addExpiringLicense(page) {
   const expiryDate = addCalendarDays(toCalendarDate(Date.now()), 20);

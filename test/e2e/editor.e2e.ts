@@ -4,9 +4,9 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { dragFiles, getTextField } from '../../dev/browser/editorActions';
 import { openLicense, pressButton } from '../../dev/browser/pageActions';
-import { PHONE_WIDTH, TABLET_WIDTH, usePreview } from './usePreview';
+import { PHONE_WIDTH, TABLET_WIDTH, setUpPreview } from './setUpPreview';
 
-const withPage = usePreview();
+const withPage = setUpPreview();
 
 const BINARY_FILE_PATH = path.resolve('assets/fonts/Commissioner-Bold.ttf');
 const KEYS = [

@@ -5,9 +5,9 @@ import {
   pressButton,
   pressMenuItem,
 } from '../../dev/browser/pageActions';
-import { usePreview } from './usePreview';
+import { setUpPreview } from './setUpPreview';
 
-const withPage = usePreview();
+const withPage = setUpPreview();
 const query = 'sample=12';
 
 test('restores the version from before an edit', () =>

@@ -6,9 +6,9 @@ import {
   pressButton,
   searchLicenses,
 } from '../../dev/browser/pageActions';
-import { PHONE_WIDTH, TABLET_WIDTH, usePreview } from './usePreview';
+import { PHONE_WIDTH, TABLET_WIDTH, setUpPreview } from './setUpPreview';
 
-const withPage = usePreview();
+const withPage = setUpPreview();
 
 for (const width of [PHONE_WIDTH, TABLET_WIDTH]) {
   test(`finds and copies a saved key after a reload at width ${width}`, () =>

@@ -6,9 +6,9 @@ import {
   submitPassword,
 } from '../../dev/browser/lockActions';
 import { pressButton } from '../../dev/browser/pageActions';
-import { TABLET_WIDTH, usePreview } from './usePreview';
+import { TABLET_WIDTH, setUpPreview } from './setUpPreview';
 
-const withPage = usePreview();
+const withPage = setUpPreview();
 const query = 'sample=12';
 
 test('asks for the password after a reload, and accepts only the right one', () =>

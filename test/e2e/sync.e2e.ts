@@ -6,9 +6,9 @@ import {
   SIGN_IN_SCRIPT,
   syncAfterScript,
 } from '../../dev/browser/syncActions';
-import { usePreview } from './usePreview';
+import { setUpPreview } from './setUpPreview';
 
-const withPage = usePreview();
+const withPage = setUpPreview();
 
 const COUNT_LICENSES_SCRIPT =
   "[...cloud.records.keys()].filter(name => name.startsWith('license_')).length";

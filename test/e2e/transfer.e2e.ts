@@ -2,9 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { getFixturePath, startImport } from '../../dev/browser/importActions';
 import { openDestination, pressButton } from '../../dev/browser/pageActions';
-import { TABLET_WIDTH, usePreview } from './usePreview';
+import { TABLET_WIDTH, setUpPreview } from './setUpPreview';
 
-const withPage = usePreview();
+const withPage = setUpPreview();
 
 test('imports a CSV file and lists its licenses after a reload', () =>
   withPage({}, async page => {

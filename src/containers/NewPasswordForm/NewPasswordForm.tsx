@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
 import { TextField } from '../../components/TextField/TextField';
-import { getErrorCode } from '../../domain/errors';
 import { MIN_PASSWORD_LENGTH, newPasswordSchema } from '../../lock/password';
+import { logFailure } from '../../services/logFailure';
 import { useServices } from '../../services/ServicesContext';
 import { useStyles } from './styles';
 
@@ -41,10 +41,7 @@ export function NewPasswordForm({
     try {
       await onSubmit(values.password);
     } catch (error) {
-      logger.logError({
-        operation: 'savePassword',
-        errorCode: getErrorCode(error),
-      });
+      logFailure(logger, 'savePassword', error);
       setHasFailed(true);
     }
   });

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
 import { LicenseIcon } from '../../components/LicenseIcon/LicenseIcon';
 import { Pill } from '../../components/Pill/Pill';
-import { getErrorCode } from '../../domain/errors';
 import type { LicenseForm } from '../../domain/licenseForm';
 import { stageIcon } from '../../files/stageFile';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useApplicationMatcher } from '../../hooks/useApplicationMatcher';
+import { logFailure } from '../../services/logFailure';
 import { useServices } from '../../services/ServicesContext';
 import { useStyles } from './styles';
 
@@ -22,11 +22,7 @@ function useApplicationIconPath(bundlePath: string | undefined) {
     if (bundlePath) {
       installedApplications.exportIcon(bundlePath).then(
         path => setIconPaths(paths => ({ ...paths, [bundlePath]: path })),
-        error =>
-          logger.logError({
-            operation: 'exportIcon',
-            errorCode: getErrorCode(error),
-          }),
+        error => logFailure(logger, 'exportIcon', error),
       );
     }
   }, [bundlePath, installedApplications, logger]);

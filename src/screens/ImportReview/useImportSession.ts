@@ -1,7 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverlay } from '../../components/Overlay/OverlayContext';
-import { getErrorCode } from '../../domain/errors';
 import { useTask } from '../../hooks/useTask';
 import type { ImportResult } from '../../import/commitImport';
 import { describeImportFailure } from '../../import/describeImportFailure';
@@ -9,6 +8,7 @@ import type { ImportSource } from '../../import/importSource';
 import { reviewImport, type Review } from '../../import/reviewImport';
 import type { TableSettings } from '../../import/table/tableSettings';
 import type { Task } from '../../import/task';
+import { logFailure } from '../../services/logFailure';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { importLicenses } from '../../store/thunks/import';
@@ -50,10 +50,7 @@ export function useCommit() {
         showToast({ message: t('transfer.progress.cancelled'), tone: 'info' });
       }
     } catch (error) {
-      logger.logError({
-        operation: 'importLicenses',
-        errorCode: getErrorCode(error),
-      });
+      logFailure(logger, 'importLicenses', error);
       showToast({
         message: describeImportFailure(error, t).message,
         tone: 'danger',

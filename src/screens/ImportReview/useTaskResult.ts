@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { getErrorCode } from '../../domain/errors';
 import { useTask } from '../../hooks/useTask';
 import { throwIfCancelled, type Task } from '../../import/task';
+import { logFailure } from '../../services/logFailure';
 import { useServices } from '../../services/ServicesContext';
 
 type Work<Value> = (task: Task) => Promise<Value>;
@@ -25,7 +25,7 @@ export function useTaskResult<Value>(operation: string, work: Work<Value>) {
       throwIfCancelled(task);
       setOutcome({ work, value });
     }).catch(error => {
-      logger.logError({ operation, errorCode: getErrorCode(error) });
+      logFailure(logger, operation, error);
       setOutcome({ work, error });
     });
   }, [logger, operation, runTask, work]);

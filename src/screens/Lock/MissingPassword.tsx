@@ -4,7 +4,7 @@ import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
 import { NewPasswordForm } from '../../containers/NewPasswordForm/NewPasswordForm';
-import { logFailure } from '../../lock/logFailure';
+import { catchAndLog } from '../../services/logFailure';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
 import { disableLock, enableLock } from '../../store/thunks/lockSettings';
@@ -17,7 +17,7 @@ export function MissingPassword() {
   const [hasFailed, setHasFailed] = useState(false);
 
   async function handleSkip() {
-    const result = await logFailure(
+    const result = await catchAndLog(
       logger,
       'disableLock',
       dispatch(disableLock()),

@@ -1,4 +1,3 @@
-import { getErrorCode } from '../../domain/errors';
 import {
   addFailure,
   getRemainingMs,
@@ -6,12 +5,12 @@ import {
   writeLockout,
   type Lockout,
 } from '../../lock/lockout';
-import { logFailure } from '../../lock/logFailure';
 import {
   isMatchingPassword,
   readPasswordHash,
   type PasswordHash,
 } from '../../lock/password';
+import { catchAndLog, logFailure } from '../../services/logFailure';
 import type { Services } from '../../services/Services';
 import { hashStatusChanged, lockoutChanged } from '../slices/lockSlice';
 import type { AppThunk } from '../store';
@@ -22,7 +21,7 @@ type BiometricResult = 'authenticated' | 'cancelled' | 'unavailable' | 'failed';
 
 /** A full disk must not keep the owner out, so a failure is only logged. */
 function storeLockout(services: Services, lockout: Lockout) {
-  return logFailure(
+  return catchAndLog(
     services.logger,
     'writeLockout',
     writeLockout(services, lockout),
@@ -44,10 +43,7 @@ export function loadPasswordHash(): AppThunk<Promise<PasswordHash | null>> {
       dispatch(hashStatusChanged(passwordHash ? 'available' : 'missing'));
       return passwordHash;
     } catch (error) {
-      logger.logError({
-        operation: 'readPasswordHash',
-        errorCode: getErrorCode(error),
-      });
+      logFailure(logger, 'readPasswordHash', error);
       dispatch(hashStatusChanged('unreadable'));
       return null;
     }
@@ -71,7 +67,7 @@ export function verifyPassword(
 
     // Stored first, so that quitting during the check still counts the attempt.
     await storeLockout(services, addFailure(lockout, clock));
-    const isMatch = await logFailure(
+    const isMatch = await catchAndLog(
       logger,
       'deriveHash',
       isMatchingPassword(services, password, passwordHash),
@@ -94,7 +90,7 @@ export function verifyBiometrics(
   promptTitle: string,
 ): AppThunk<Promise<BiometricResult>> {
   return async (dispatch, _getState, { logger, secureStorage }) => {
-    const result = await logFailure(
+    const result = await catchAndLog(
       logger,
       'readBiometricItem',
       secureStorage.readBiometricItem(promptTitle),
@@ -102,7 +98,7 @@ export function verifyBiometrics(
     if (result === 'authenticated') {
       await dispatch(resetLockout());
     } else if (result === 'unavailable') {
-      await logFailure(
+      await catchAndLog(
         logger,
         'disableBiometrics',
         dispatch(updateSetting('biometricEnabled', false)),

@@ -1,5 +1,5 @@
-import { getErrorCode } from '../../domain/errors';
 import { stageIcon } from '../../files/stageFile';
+import { logFailure } from '../../services/logFailure';
 import type { Services } from '../../services/Services';
 import type { AppThunk } from '../store';
 import { updateLicenses } from './licenses';
@@ -18,11 +18,7 @@ async function stageApplicationIcon(
     const path = await services.installedApplications.exportIcon(bundlePath);
     return path === null ? null : await stageIcon(services, path);
   } catch (error) {
-    services.logger.logError({
-      operation: 'stageApplicationIcon',
-      errorCode: getErrorCode(error),
-      recordId: licenseId,
-    });
+    logFailure(services.logger, 'stageApplicationIcon', error, licenseId);
     return null;
   }
 }

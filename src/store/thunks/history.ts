@@ -10,7 +10,8 @@ import {
   type DeletedLicense,
   type Revision,
 } from '../../database/historyRepository';
-import { CodedError, getErrorCode } from '../../domain/errors';
+import { CodedError } from '../../domain/errors';
+import { logFailure } from '../../services/logFailure';
 import { subscribeToActions, type BackgroundTask } from '../listeners';
 import { historyRefreshed } from '../slices/historySlice';
 import { recordsChanged } from '../slices/librarySlice';
@@ -23,10 +24,7 @@ function refreshHistory(): AppThunk<Promise<void>> {
       const conflicts = await database.runTransaction(listUnreviewedConflicts);
       dispatch(historyRefreshed(conflicts));
     } catch (error) {
-      logger.logError({
-        operation: 'refreshHistory',
-        errorCode: getErrorCode(error),
-      });
+      logFailure(logger, 'refreshHistory', error);
     }
   };
 }

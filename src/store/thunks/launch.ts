@@ -2,6 +2,7 @@ import { migrateDatabase } from '../../database/migrations';
 import { loadLibrary } from '../../database/recordRepository';
 import { getErrorCode } from '../../domain/errors';
 import { cleanUpStorage } from '../../files/cleanUpStorage';
+import { catchAndLog } from '../../services/logFailure';
 import type { BackgroundTask } from '../listeners';
 import { libraryLoaded } from '../slices/librarySlice';
 import { launchStatusChanged } from '../slices/sessionSlice';
@@ -10,7 +11,7 @@ import { startHistoryUpdates } from './history';
 import { initializeLock, startAutoLock } from './lock';
 import { startReminders } from './reminders';
 import { loadSettings } from './settings';
-import { startSync } from './sync';
+import { loadMissingAssets, startSync } from './sync';
 
 /** A failure leaves the stored data untouched, and shows in `launchStatus`. */
 export function launchApp(): AppThunk<Promise<void>> {
@@ -33,11 +34,11 @@ export function launchApp(): AppThunk<Promise<void>> {
       return;
     }
     // Awaited, so that it never sees a file that an open editor has staged.
-    await cleanUpStorage(services).catch(error =>
-      logger.logError({
-        operation: 'cleanUpStorage',
-        errorCode: getErrorCode(error),
-      }),
+    await catchAndLog(logger, 'cleanUpStorage', cleanUpStorage(services));
+    await catchAndLog(
+      logger,
+      'loadMissingAssets',
+      dispatch(loadMissingAssets()),
     );
     dispatch(launchStatusChanged('ready'));
   };

@@ -1,8 +1,8 @@
 import { findPayloads } from '../../database/recordRepository';
-import { getErrorCode } from '../../domain/errors';
 import { assertValidLicense, type License } from '../../domain/license';
 import { applyLicenseEdit, type LicenseEdit } from '../../domain/licenseEdit';
 import type { RenewalFields } from '../../domain/renewal';
+import { logFailure } from '../../services/logFailure';
 import { selectAccessesNewestFirst } from '../selectors/library';
 import { selectToday } from '../selectors/session';
 import type { AppThunk } from '../store';
@@ -78,12 +78,6 @@ export function recordLicenseAccess(id: string): AppThunk<Promise<void>> {
     const payload = { id, lastOpenedAt: new Date(timeMs).toISOString() };
     return dispatch(
       commitLocalChanges(() => [{ type: 'licenseAccess', id, payload }]),
-    ).catch(error =>
-      logger.logError({
-        operation: 'recordLicenseAccess',
-        errorCode: getErrorCode(error),
-        recordId: id,
-      }),
-    );
+    ).catch(error => logFailure(logger, 'recordLicenseAccess', error, id));
   };
 }

@@ -1,6 +1,6 @@
 import { hasTimedOut, readTimestamp } from '../../lock/inactivity';
 import { NO_LOCKOUT, readLockout } from '../../lock/lockout';
-import { logFailure } from '../../lock/logFailure';
+import { catchAndLog } from '../../services/logFailure';
 import { subscribeToActions, type BackgroundTask } from '../listeners';
 import { selectActiveTimeoutMinutes, selectIsLocked } from '../selectors/lock';
 import {
@@ -21,7 +21,7 @@ const CHECK_INTERVAL_MS = 1000;
 function prepareAuthentication(): AppThunk<Promise<void>> {
   return async (dispatch, getState, services) => {
     const { appLifecycle, logger, secureStorage } = services;
-    const biometryType = await logFailure(
+    const biometryType = await catchAndLog(
       logger,
       'getBiometryType',
       secureStorage.getBiometryType(),
@@ -37,7 +37,7 @@ function prepareAuthentication(): AppThunk<Promise<void>> {
 /** Call after the settings have loaded. Never rejects, and never unlocks. */
 export function initializeLock(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
-    const lockout = await logFailure(
+    const lockout = await catchAndLog(
       services.logger,
       'readLockout',
       readLockout(services),

@@ -1,9 +1,9 @@
-import { logFailure } from '../../lock/logFailure';
 import {
   deleteFallbackHash,
   deletePasswordHash,
   writePasswordHash,
 } from '../../lock/password';
+import { catchAndLog } from '../../services/logFailure';
 import { hashStatusChanged } from '../slices/lockSlice';
 import type { AppThunk } from '../store';
 import { unlockApp } from './lock';
@@ -17,7 +17,7 @@ export function changePassword(password: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
     await writePasswordHash(services, password);
     dispatch(hashStatusChanged('available'));
-    await logFailure(
+    await catchAndLog(
       services.logger,
       'deleteFallbackHash',
       deleteFallbackHash(services.secureStorage),
@@ -39,7 +39,7 @@ export function enableLock(password: string): AppThunk<Promise<void>> {
 export function disableLock(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { logger, secureStorage }) => {
     await dispatch(updateSetting('lockEnabled', false));
-    await logFailure(
+    await catchAndLog(
       logger,
       'deleteLockItems',
       Promise.all([
@@ -61,7 +61,7 @@ export function enableBiometrics(): AppThunk<Promise<void>> {
 export function disableBiometrics(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { logger, secureStorage }) => {
     await dispatch(updateSetting('biometricEnabled', false));
-    await logFailure(
+    await catchAndLog(
       logger,
       'deleteBiometricItem',
       secureStorage.deleteBiometricItem(),

@@ -11,7 +11,7 @@ export const TABLET_WIDTH = 1280;
  * Starts the preview and Chromium for one test file. The result opens a page
  * with empty storage, runs `work` on it, and fails on a console error.
  */
-export function usePreview() {
+export function setUpPreview() {
   let preview;
   let browser;
   before(async () => {
