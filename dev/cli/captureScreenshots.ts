@@ -9,11 +9,12 @@ import type { Scene } from '../screenshots/Scene';
 
 const SCENE_DIRECTORY = path.resolve(__dirname, '../screenshots/scenes');
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
-const HEIGHTS_BY_WIDTH: Record<string, number> = {
-  375: 667,
-  393: 852,
-  820: 1180,
-  1280: 860,
+const WINDOWS_BY_WIDTH: Record<string, { height: number; hasInsets?: true }> = {
+  375: { height: 667 },
+  393: { height: 852, hasInsets: true },
+  820: { height: 1180 },
+  852: { height: 393, hasInsets: true },
+  1280: { height: 860 },
 };
 const ANIMATION_DURATION_MS = 400;
 
@@ -23,11 +24,12 @@ const { values: options } = parseArgs({
     width: {
       type: 'string',
       multiple: true,
-      default: Object.keys(HEIGHTS_BY_WIDTH),
+      default: Object.keys(WINDOWS_BY_WIDTH),
     },
     scheme: { type: 'string', multiple: true, default: ['light', 'dark'] },
     locale: { type: 'string' },
     scale: { type: 'string', default: '1' },
+    'text-scale': { type: 'string' },
   },
 });
 
@@ -49,10 +51,22 @@ async function captureScene(
   scene: Scene,
   width: string,
 ) {
+  const windowOptions = WINDOWS_BY_WIDTH[width];
+  if (!windowOptions) {
+    throw new Error(
+      `--width must be one of ${Object.keys(WINDOWS_BY_WIDTH).join(', ')}`,
+    );
+  }
+  const textScale = options['text-scale'];
+  const queryParts = [
+    scene.query,
+    windowOptions.hasInsets && 'insets',
+    textScale && `textScale=${textScale}`,
+  ];
   const { page, consoleErrors } = await openPage(browser, previewUrl, {
-    query: [scene.query, width === '393' && 'insets'].filter(Boolean).join('&'),
+    query: queryParts.filter(Boolean).join('&'),
     width: Number(width),
-    height: HEIGHTS_BY_WIDTH[width],
+    height: windowOptions.height,
     deviceScaleFactor: Number(options.scale),
   });
   try {
@@ -70,7 +84,13 @@ async function captureScene(
         colorScheme: scheme === 'dark' ? 'dark' : 'light',
       });
       await page.waitForTimeout(ANIMATION_DURATION_MS);
-      const fileName = [scene.name, width, scheme, options.locale]
+      const fileName = [
+        scene.name,
+        width,
+        scheme,
+        options.locale,
+        textScale && `text${textScale}`,
+      ]
         .filter(Boolean)
         .join('-');
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}.png` });

@@ -21,6 +21,11 @@
       .phone-insets > [style*='safe-area-inset'] {
         padding: 54px 0 34px !important;
       }
+      @media (orientation: landscape) {
+        .phone-insets > [style*='safe-area-inset'] {
+          padding: 0 59px 21px !important;
+        }
+      }
 
       /* The remaining rules make browser controls behave as they do on iOS. */
       * {

@@ -4,6 +4,7 @@ import { seedSampleLibrary } from '../sample/seedSampleLibrary';
 import { createPreviewServices } from './createPreviewServices';
 import { createSampleIcon } from './createSampleIcon';
 import { loadFonts } from './loadFonts';
+import { simulateTextScale } from './simulateTextScale';
 
 async function startPreview() {
   const parameters = new URLSearchParams(location.search);
@@ -12,6 +13,15 @@ async function startPreview() {
     throw new Error(`sample=${parameters.get('sample')} is not a count`);
   }
   document.body.classList.toggle('phone-insets', parameters.has('insets'));
+  if (parameters.has('textScale')) {
+    const textScale = Number(parameters.get('textScale'));
+    if (!(textScale > 0)) {
+      throw new Error(
+        `textScale=${parameters.get('textScale')} is not a positive number`,
+      );
+    }
+    simulateTextScale(textScale);
+  }
 
   const libraryName = sampleCount > 0 ? `sample-${sampleCount}` : 'library';
   const services = await createPreviewServices(
