@@ -1,3 +1,4 @@
+import { zipObject } from 'es-toolkit/array';
 import initSqlJs, { type Database as SqlJsConnection } from 'sql.js';
 import type {
   Database,
@@ -24,9 +25,11 @@ function executeStatement<Row>(
 ): Row[] {
   const statement = connection.prepare(sql, parameters);
   try {
+    // getAsObject() would read the column names again for each row.
+    const columnNames = statement.getColumnNames();
     const rows: Row[] = [];
     while (statement.step()) {
-      rows.push(statement.getAsObject() as Row);
+      rows.push(zipObject(columnNames, statement.get()) as Row);
     }
     return rows;
   } finally {

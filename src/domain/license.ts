@@ -146,10 +146,10 @@ export function normalizeKeyValue(text: string): string {
 
 /** Returns key files first, then custom field files, then attachments. */
 export function listLicenseFiles(license: License): FileReference[] {
-  const entryFiles = [...license.keys, ...license.customFields].flatMap(
-    ({ file }) => file ?? [],
-  );
-  return [...entryFiles, ...license.attachments];
+  const files: FileReference[] = [];
+  license.keys.forEach(({ file }) => file && files.push(file));
+  license.customFields.forEach(({ file }) => file && files.push(file));
+  return files.concat(license.attachments);
 }
 
 /** Returns the asset ids of the license's files, then that of its icon. */

@@ -3,14 +3,15 @@ import {
   buildKey,
   buildLicense,
 } from '../../test/support/builders';
-import { searchLicenses } from './search';
+import { createLicenseSearch } from './search';
 
 const category = buildCategory({ name: 'Büro' });
 const categoriesById = new Map([[category.id, category]]);
 
 function isMatch(fields, query) {
   return (
-    searchLicenses([buildLicense(fields)], query, categoriesById).length === 1
+    createLicenseSearch([buildLicense(fields)], categoriesById)(query)
+      .length === 1
   );
 }
 
@@ -70,4 +71,12 @@ test('every word must match', () => {
 
 test('a query is text, not a pattern', () => {
   expect(isMatch({ name: 'Photo Editor' }, 'p.*r')).toBe(false);
+});
+
+test('deleting a character widens the results again', () => {
+  const licenses = ['Photo', 'Pixel'].map(name => buildLicense({ name }));
+  const searchLicenses = createLicenseSearch(licenses, categoriesById);
+  searchLicenses('ph');
+
+  expect(searchLicenses('p')).toEqual(licenses);
 });

@@ -1,6 +1,13 @@
+import { memoize, once } from 'es-toolkit/function';
 import { foldText } from './foldText';
 import { listLicenseFiles, type License } from './license';
-import type { CategoriesById } from './listScope';
+import { getLicenseCategory, type CategoriesById } from './listScope';
+
+interface IndexEntry {
+  license: License;
+  /** Every searchable value, folded, one per line. */
+  text: string;
+}
 
 // Licenses are immutable, so an entry stays valid for the life of its key.
 const searchTextCache = new WeakMap<License, string>();
@@ -39,33 +46,43 @@ function getSearchText(license: License): string {
   return searchText;
 }
 
-function filterByWord(
+/**
+ * Returns a function that keeps, in order, the licenses in which every word of
+ * a query occurs. The first query builds the index.
+ */
+export function createLicenseSearch(
   licenses: readonly License[],
-  word: string,
   categoriesById: CategoriesById,
-): License[] {
-  const matchingCategoryIds = new Set<string | null>();
-  for (const category of categoriesById.values()) {
-    if (foldText(category.name).includes(word)) {
-      matchingCategoryIds.add(category.id);
-    }
-  }
-  return licenses.filter(
-    license =>
-      getSearchText(license).indexOf(word) !== -1 ||
-      matchingCategoryIds.has(license.categoryId),
-  );
-}
+): (query: string) => readonly License[] {
+  const getIndex = once(() => {
+    const foldName = memoize(foldText);
+    return licenses.map(license => {
+      const categoryName = getLicenseCategory(license, categoriesById)?.name;
+      return {
+        license,
+        text: `${getSearchText(license)}\n${foldName(categoryName ?? '')}`,
+      };
+    });
+  });
+  let previousQuery = '';
+  let previousMatches: IndexEntry[] | undefined;
 
-/** Keeps, in order, the licenses in which every word of `query` occurs. */
-export function searchLicenses(
-  licenses: readonly License[],
-  query: string,
-  categoriesById: CategoriesById,
-): readonly License[] {
-  const words = foldText(query).match(/\S+/g) ?? ([] as string[]);
-  return words.reduce(
-    (matches, word) => filterByWord(matches, word, categoriesById),
-    licenses,
-  );
+  return query => {
+    const foldedQuery = foldText(query);
+    const words = foldedQuery.match(/\S+/g);
+    if (!words) {
+      return licenses;
+    }
+    // Typing extends the query, which can only narrow the previous matches.
+    let matches =
+      previousMatches && foldedQuery.startsWith(previousQuery)
+        ? previousMatches
+        : getIndex();
+    for (const word of words) {
+      matches = matches.filter(entry => entry.text.indexOf(word) !== -1);
+    }
+    previousQuery = foldedQuery;
+    previousMatches = matches;
+    return matches.map(entry => entry.license);
+  };
 }

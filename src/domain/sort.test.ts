@@ -1,5 +1,5 @@
 import { buildLicense, buildSubscription } from '../../test/support/builders';
-import { applySortOrder, sortByName } from './sort';
+import { applySortOrder, createNameComparator } from './sort';
 
 const listNames = licenses => licenses.map(license => license.name);
 const buildLicenses = names => names.map(name => buildLicense({ name }));
@@ -7,7 +7,7 @@ const buildLicenses = names => names.map(name => buildLicense({ name }));
 test('names sort in natural order', () => {
   const licenses = buildLicenses(['Editor 10', 'editor 2', 'Écran']);
 
-  expect(listNames(sortByName(licenses, 'en'))).toEqual([
+  expect(listNames(licenses.sort(createNameComparator('en')))).toEqual([
     'Écran',
     'editor 2',
     'Editor 10',
@@ -17,7 +17,10 @@ test('names sort in natural order', () => {
 test('names sort by the rules of the interface language', () => {
   const licenses = buildLicenses(['Ångström', 'Zebra']);
 
-  expect(listNames(sortByName(licenses, 'sv'))).toEqual(['Zebra', 'Ångström']);
+  expect(listNames(licenses.sort(createNameComparator('sv')))).toEqual([
+    'Zebra',
+    'Ångström',
+  ]);
 });
 
 test('the earliest expiry is first, and no expiry last', () => {

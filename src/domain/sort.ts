@@ -6,13 +6,11 @@ export const SORT_ORDERS = ['name', 'expiry', 'purchaseDate'] as const;
 
 export type SortOrder = (typeof SORT_ORDERS)[number];
 
-/** Sorts in natural order: `Editor 2` precedes `Editor 10`. */
-export function sortByName(
-  licenses: readonly License[],
-  locale: string,
-): License[] {
+/** Natural order: `Editor 2` precedes `Editor 10`. Equal names go by id. */
+export function createNameComparator(locale: string) {
   const { compare } = new Intl.Collator(locale, { numeric: true });
-  return [...licenses].sort((left, right) => compare(left.name, right.name));
+  return (left: License, right: License): number =>
+    compare(left.name, right.name) || (left.id < right.id ? -1 : 1);
 }
 
 /** Licenses with equal dates keep their order; those without come last. */

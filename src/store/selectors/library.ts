@@ -9,13 +9,10 @@ export const selectLicenses = (state: RootState) => state.library.license;
 export const selectIsLibraryEmpty = (state: RootState) =>
   selectLicenses(state).length === 0;
 
-export const selectLicensesById = createSelector(
-  [selectLicenses],
-  licenses => new Map(licenses.map(license => [license.id, license])),
+export const selectLicense = createSelector(
+  [selectLicenses, (_state: RootState, licenseId: string) => licenseId],
+  (licenses, licenseId) => licenses.find(license => license.id === licenseId),
 );
-
-export const selectLicense = (state: RootState, licenseId: string) =>
-  selectLicensesById(state).get(licenseId);
 
 /** In the user's order. Ties, which two devices can create, go by id. */
 export const selectCategories = createSelector(
@@ -41,9 +38,16 @@ export const selectAccessesNewestFirst = createSelector(
 );
 
 export const selectRecentLicenses = createSelector(
-  [selectAccessesNewestFirst, selectLicensesById],
-  (accesses, licensesById) =>
-    accesses
-      .flatMap(access => licensesById.get(access.id) ?? [])
-      .slice(0, RECENT_LICENSE_COUNT),
+  [selectAccessesNewestFirst, selectLicenses],
+  (accesses, licenses) => {
+    const openedIds = new Set(accesses.map(access => access.id));
+    const openedLicenses = new Map(
+      licenses
+        .filter(license => openedIds.has(license.id))
+        .map(license => [license.id, license]),
+    );
+    return accesses
+      .flatMap(access => openedLicenses.get(access.id) ?? [])
+      .slice(0, RECENT_LICENSE_COUNT);
+  },
 );

@@ -3,9 +3,12 @@ import {
   createSelector,
   lruMemoize,
 } from '@reduxjs/toolkit';
-import { filterByScope, getLicenseCategory } from '../../domain/listScope';
-import { searchLicenses } from '../../domain/search';
-import { applySortOrder, sortByName } from '../../domain/sort';
+import { countBy } from 'es-toolkit/array';
+import { sum } from 'es-toolkit/math';
+import { createIncrementalSorter } from '../../domain/incrementalSort';
+import { filterByScope } from '../../domain/listScope';
+import { createLicenseSearch } from '../../domain/search';
+import { applySortOrder, createNameComparator } from '../../domain/sort';
 import { getExpiryState, getUpdatesState } from '../../domain/status';
 import type { RootState } from '../store';
 import { selectCategoriesById, selectLicenses } from './library';
@@ -22,9 +25,13 @@ export const selectIsBulkMode = (state: RootState) =>
 export const selectIsListNarrowed = (state: RootState) =>
   state.list.query !== '' || state.list.scope.kind !== 'all';
 
+const selectNameSorter = createLatestSelector([selectLocale], locale =>
+  createIncrementalSorter(createNameComparator(locale)),
+);
+
 export const selectLicensesByName = createSelector(
-  [selectLicenses, selectLocale],
-  sortByName,
+  [selectNameSorter, selectLicenses],
+  (sortByName, licenses) => sortByName(licenses),
 );
 
 const selectSortedLicenses = createSelector(
@@ -46,9 +53,14 @@ const selectScopedLicenses = createLatestSelector(
   filterByScope,
 );
 
+const selectSearch = createLatestSelector(
+  [selectScopedLicenses, selectCategoriesById],
+  createLicenseSearch,
+);
+
 export const selectVisibleLicenses = createLatestSelector(
-  [selectScopedLicenses, selectQuery, selectCategoriesById],
-  searchLicenses,
+  [selectSearch, selectQuery],
+  (searchLicenses, query) => searchLicenses(query),
 );
 
 export const selectCheckedIdSet = createSelector(
@@ -66,12 +78,15 @@ export const selectCheckedLicenses = createSelector(
 export const selectCategoryCounts = createSelector(
   [selectLicenses, selectCategoriesById],
   (licenses, categoriesById) => {
+    const countsByStoredId = countBy(
+      licenses,
+      license => license.categoryId ?? '',
+    );
     const counts = new Map<string | null, number>();
-    for (const license of licenses) {
-      const id = getLicenseCategory(license, categoriesById)?.id ?? null;
-      counts.set(id, (counts.get(id) ?? 0) + 1);
+    for (const id of categoriesById.keys()) {
+      counts.set(id, countsByStoredId[id] ?? 0);
     }
-    return counts;
+    return counts.set(null, licenses.length - sum([...counts.values()]));
   },
 );
 
@@ -79,15 +94,20 @@ export const selectStatusCounts = createSelector(
   [selectLicenses, selectStatusThresholds],
   (licenses, thresholds) => {
     const counts = { expiring: 0, updatesEnding: 0, expired: 0, attention: 0 };
-    for (const license of licenses) {
+    licenses.forEach(license => {
       const expiryState = getExpiryState(license, thresholds);
       const isUpdatesEnding =
         getUpdatesState(license, thresholds) === 'expiring';
-      counts.expiring += Number(expiryState === 'expiring');
-      counts.expired += Number(expiryState === 'expired');
-      counts.updatesEnding += Number(isUpdatesEnding);
-      counts.attention += Number(expiryState === 'expiring' || isUpdatesEnding);
-    }
+      if (expiryState !== 'active') {
+        counts[expiryState] += 1;
+      }
+      if (isUpdatesEnding) {
+        counts.updatesEnding += 1;
+      }
+      if (isUpdatesEnding || expiryState === 'expiring') {
+        counts.attention += 1;
+      }
+    });
     return counts;
   },
 );
