@@ -46,6 +46,13 @@ test('extracts only the named entries', async () => {
   );
 });
 
+test('passes an output directory in /private/var as /var', async () => {
+  await zipArchive.extractEntries('/a.zip', ['1'], '/private/var/mobile/tmp');
+
+  const [, outputDirectory] = nativeZipArchive.unzip.mock.lastCall;
+  expect(outputDirectory).toBe('/var/mobile/tmp');
+});
+
 test('extracts nothing for an empty list of entries', async () => {
   await zipArchive.extractEntries('/a.zip', [], '/output');
 

@@ -13,6 +13,16 @@ function throwReadError(error: unknown): never {
   });
 }
 
+/**
+ * The library's path traversal check standardizes the output directory and each
+ * entry's path. That removes `/private` only from a path that exists, so it
+ * refuses every entry under a device's temporary directory, in `/private/var`.
+ * `/var` is a symbolic link to the same directory.
+ */
+function removePrivatePrefix(path: string): string {
+  return path.replace(/^\/private\/var\//, '/var/');
+}
+
 export const zipArchive: ZipArchive = {
   async listEntries(archivePath) {
     const entries = await listContents(archivePath).catch(throwReadError);
@@ -27,7 +37,9 @@ export const zipArchive: ZipArchive = {
     // The library rejects an empty list of entries.
     if (entryNames.length > 0) {
       await detectFullDisk(() =>
-        unzip(archivePath, outputDirectory, { entries: entryNames }),
+        unzip(archivePath, removePrivatePrefix(outputDirectory), {
+          entries: entryNames,
+        }),
       ).catch(throwReadError);
     }
   },
