@@ -20,6 +20,7 @@ import { createSecureStorage } from './secureStorage';
 import { settingsStorage } from './settingsStorage';
 import { syncStore } from './syncStore';
 import { createSystemPrompt } from './systemPrompt';
+import { startTimeZoneCacheResets } from './timeZoneCache';
 import { createUrlOpener } from './urlOpener';
 import { DatePicker } from './views/DatePicker';
 import { DropTarget } from './views/DropTarget';
@@ -30,6 +31,8 @@ import { zipArchive } from './zipArchive';
 
 /** Call once: several adapters subscribe to system events permanently. */
 export function createNativeServices(): Services {
+  // First, so that the other AppState listeners read the current time zone.
+  startTimeZoneCacheResets();
   const device = createDevice();
   const systemPrompt = createSystemPrompt();
 
