@@ -1,5 +1,6 @@
+import { groupBy } from 'es-toolkit/array';
 import type { Transaction } from '../services/Database';
-import { executeForValues, IN_JSON_ARRAY, insertRows } from './batchStatements';
+import { executeForValues, IN_JSON_ARRAY } from './batchStatements';
 import type { RecordKey, StoredRecord } from './recordRepository';
 
 export interface OutboxEntry extends RecordKey {
@@ -10,21 +11,31 @@ export interface OutboxEntry extends RecordKey {
  * A record has at most one entry, and queuing it again gives the entry a new
  * id. Acknowledging a push by entry id therefore keeps a later edit queued.
  */
-export function queueRecords(
+export async function queueRecords(
   transaction: Transaction,
   records: readonly StoredRecord[],
   queuedAt: number,
 ): Promise<void> {
-  return insertRows(
-    transaction,
-    'INSERT OR REPLACE INTO outbox (recordType, recordId, op, queuedAt)',
-    records.map(({ type, id, payload }) => [
-      type,
-      id,
-      payload === null ? 'delete' : 'upsert',
-      queuedAt,
-    ]),
-  );
+  const getOperation = (record: StoredRecord) =>
+    record.payload === null ? 'delete' : 'upsert';
+  for (const [type, group] of Object.entries(
+    groupBy(records, record => record.type),
+  )) {
+    for (const [operation, entries] of Object.entries(
+      groupBy(group, getOperation),
+    )) {
+      await transaction.execute(
+        `INSERT OR REPLACE INTO outbox (recordType, recordId, op, queuedAt)
+         SELECT ?, value, ?, ? FROM json_each(?)`,
+        [
+          type,
+          operation,
+          queuedAt,
+          JSON.stringify(entries.map(({ id }) => id)),
+        ],
+      );
+    }
+  }
 }
 
 /** Returns the oldest first. */

@@ -115,7 +115,8 @@ export async function readTable(
   function isTooLarge({ cells, attachments }: TableRow, license: License) {
     const isSmall =
       !attachments?.length &&
-      cells.join().length + labelsLength < SAFE_TEXT_LENGTH;
+      cells.reduce((length, cell) => length + cell.length, labelsLength) <
+        SAFE_TEXT_LENGTH;
     return !isSmall && !isWithinLicenseSize(JSON.stringify(license));
   }
 
