@@ -23,6 +23,20 @@ function assertAcceptableFile({ isDirectory, sizeBytes }: FileInfo): void {
   }
 }
 
+/** A file provider may report no size, so the actual size is checked too. */
+async function checkExternalFile(
+  { fileStore }: Services,
+  file: ExternalFile,
+): Promise<FileInfo> {
+  assertAcceptableFile(file);
+  const info = await fileStore.getFileInfo(file.path);
+  if (!info) {
+    throw new CodedError('fileUnreadable', 'Nothing exists at file.path');
+  }
+  assertAcceptableFile(info);
+  return info;
+}
+
 function registerAsset({ database }: Services, id: string): Promise<void> {
   return database.runTransaction(transaction =>
     insertLocalAssets(transaction, [
@@ -39,14 +53,7 @@ export async function stageFile(
   services: Services,
   file: ExternalFile,
 ): Promise<FileReference> {
-  assertAcceptableFile(file);
-  // A file provider may report no size, so the actual size is checked too.
-  const info = await services.fileStore.getFileInfo(file.path);
-  if (!info) {
-    throw new CodedError('fileUnreadable', 'Nothing exists at file.path');
-  }
-  assertAcceptableFile(info);
-
+  const info = await checkExternalFile(services, file);
   const assetId = services.createUuid();
   await copyIntoLibrary(services, file.path, assetId);
   await registerAsset(services, assetId);
@@ -78,6 +85,6 @@ export async function stageIconFile(
   services: Services,
   file: ExternalFile,
 ): Promise<string> {
-  assertAcceptableFile(file);
+  await checkExternalFile(services, file);
   return stageIcon(services, file.path);
 }
