@@ -1,24 +1,19 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakeCloud } from '../../dev/fakes/fakeCloud';
 import { buildKey, buildLicense, seedLibrary } from '../support/builders';
 import {
   advanceTime,
   createTestServices,
-  flushPromises,
   launchApp,
 } from '../support/renderApp';
 import { openLicense, pressButton } from '../support/screenActions';
+import { setConnected } from '../support/syncActions';
 import { addFile } from '../sync/syncDevice';
 
 function createSignedInServices(cloud) {
   const services = createTestServices();
   services.syncStore.signIn(services.fileStore, cloud);
   return services;
-}
-
-async function setConnected(services, isConnected) {
-  act(() => services.connectivity.setConnected(isConnected));
-  await flushPromises();
 }
 
 test('acceptance 11: an offline edit shows on the second device within a minute of reconnecting', async () => {

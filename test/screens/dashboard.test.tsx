@@ -82,6 +82,12 @@ test('shows the yearly cost of subscriptions', async () => {
   ).toBeOnTheScreen();
 });
 
+test('shows the yearly cost in the header too', async () => {
+  await openDashboard({ licenses: [monthlySubscription] });
+
+  expect(screen.getAllByText('Subscriptions per year')).toHaveLength(2);
+});
+
 test('says how many licenses have no price', async () => {
   await openDashboard({ licenses: [buildPurchase('1.00'), buildLicense()] });
 

@@ -1,4 +1,9 @@
-import { configure, fireEvent, screen } from '@testing-library/react-native';
+import {
+  configure,
+  fireEvent,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { CodedError } from '../../src/domain/errors';
 import { buildKey, buildLicense, readLibrary } from '../support/builders';
 import { renderApp } from '../support/renderApp';
@@ -85,6 +90,26 @@ describe('the review', () => {
     expect(await confirmImport(app)).toMatchObject([
       { keys: [{ keyValue: 'A1' }], customFields: [] },
     ]);
+  });
+
+  it('shows the result when Back comes too late to cancel', async () => {
+    const { services, user } = await openReview('Name\nAlpha');
+    const { runTransaction } = services.database;
+    let finishCommit;
+    jest
+      .spyOn(services.database, 'runTransaction')
+      .mockImplementationOnce(async work => {
+        const result = await runTransaction(work);
+        await new Promise(resolve => (finishCommit = resolve));
+        return result;
+      });
+    await pressButton(user, 'Import 1 license');
+    await waitFor(() => expect(finishCommit).toBeDefined());
+
+    await pressButton(user, 'Back');
+    finishCommit();
+
+    expect(await screen.findByText('Import complete')).toBeOnTheScreen();
   });
 
   it('says why an import failed', async () => {

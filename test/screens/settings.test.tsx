@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import german from '../../src/i18n/de.json';
+import { buildLicense } from '../support/builders';
 import {
   createLockServices,
   fillNewPassword,
@@ -8,7 +10,7 @@ import {
   setSwitch,
   submitPassword,
 } from '../support/lockFixtures';
-import { renderApp } from '../support/renderApp';
+import { advanceTime, renderApp } from '../support/renderApp';
 import {
   openDestination,
   pressButton,
@@ -37,7 +39,6 @@ describe('preferences', () => {
     ['Before expiry', '1 day', 'expiryLeadDays', 1],
     ['Before updates end', '90 days', 'updateLeadDays', 90],
     ['Default currency', 'JPY', 'defaultCurrency', 'JPY'],
-    ['Language', 'Deutsch', 'language', 'de'],
   ])('the picker of "%s" stores "%s"', async (title, label, name, expected) => {
     const { services, user } = await renderSettings();
     await pressButton(user, new RegExp(`^${title}`));
@@ -57,12 +58,12 @@ describe('preferences', () => {
     expect(await readSetting(services, 'appearance')).toBe('dark');
   });
 
-  test('the language picker offers System and 13 languages', async () => {
+  test('the language menu offers System and 13 languages', async () => {
     const { user } = await renderSettings();
 
     await pressButton(user, 'Language, System');
 
-    expect(screen.getAllByRole('radio')).toHaveLength(14);
+    expect(screen.getAllByRole('menuitem')).toHaveLength(14);
   });
 
   test('a setting that cannot be stored keeps its value and says so', async () => {
@@ -87,6 +88,60 @@ describe('preferences', () => {
     await pressButton(user, /^Commissioner/);
 
     expect(screen.getByText(/SIL Open Font License/)).toBeOnTheScreen();
+  });
+});
+
+describe('choosing German as the language', () => {
+  async function chooseGerman() {
+    const licenses = [buildLicense({ expiryDate: '2027-06-01' })];
+    const { services, user } = await renderApp({ licenses });
+    await openDestination(user, 'Settings');
+    await pressButton(user, 'Language, System');
+    await pressMenuItem(user, 'Deutsch');
+    return { services, user };
+  }
+
+  test('stores the choice', async () => {
+    const { services } = await chooseGerman();
+
+    expect(await readSetting(services, 'language')).toBe('de');
+  });
+
+  test('translates Settings', async () => {
+    await chooseGerman();
+
+    expect(
+      screen.getByRole('heading', { name: 'Einstellungen' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('translates the list, which stayed mounted', async () => {
+    const { user } = await chooseGerman();
+
+    await pressButton(user, 'Zurück');
+
+    expect(
+      screen.getByRole('button', { name: 'Lizenz hinzufügen' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('translates the menu bar', async () => {
+    const { services } = await chooseGerman();
+
+    expect(services.menuCommands.titles).toEqual(german.shell.menu);
+  });
+
+  test('translates a pending reminder and its date', async () => {
+    const { services } = await chooseGerman();
+
+    await advanceTime(services, 10_000);
+
+    expect(services.reminders.notifications).toMatchObject([
+      {
+        title: german.reminders.titles.expiry,
+        body: expect.stringMatching(/1\. Juni 2027|01\.06\.2027/),
+      },
+    ]);
   });
 });
 

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildLicense } from '../support/builders';
+import { saveAndReadLicense } from '../support/editorActions';
 import {
   advanceTime,
   createTestServices,
@@ -11,16 +12,21 @@ import {
   openLicense,
   pressButton,
 } from '../support/screenActions';
+import { setConnected } from '../support/syncActions';
 import { launchDevice, LICENSE_ID } from '../sync/syncDevice';
 
 const SYNC_OFF = "Sync off: sign in to your device's cloud account";
 const SIDEBAR_WIDTH = 1280;
 
-async function renderSignedIn({ width = 393, isConnected = true } = {}) {
+async function renderSignedIn({
+  width = 393,
+  isConnected = true,
+  ...fields
+} = {}) {
   const services = createTestServices();
   const cloud = services.syncStore.signIn(services.fileStore);
   services.connectivity.setConnected(isConnected);
-  const licenses = [buildLicense({ id: LICENSE_ID })];
+  const licenses = [buildLicense({ id: LICENSE_ID, ...fields })];
   return { cloud, ...(await renderApp({ services, licenses, width })) };
 }
 
@@ -71,8 +77,7 @@ describe('Settings', () => {
     const { cloud, services } = await openSettings({ isConnected: false });
     cloud.setFull(true);
 
-    act(() => services.connectivity.setConnected(true));
-    await flushPromises();
+    await setConnected(services, true);
 
     expect(screen.getByText('iCloud storage is full')).toBeOnTheScreen();
   });
@@ -145,5 +150,82 @@ describe('a remote change', () => {
     await advanceTime(services, 30_000);
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Typed');
+  });
+
+  test('survives saving an edit of another field', async () => {
+    const { cloud, services, user } = await renderSignedIn();
+    await openLicense(user, 'Photo Editor');
+    await pressButton(user, 'Edit');
+    await user.paste(screen.getByLabelText('Name'), 'Typed');
+    await editOnOtherDevice(cloud, { notes: 'From the Mac' });
+    await advanceTime(services, 30_000);
+
+    const license = await saveAndReadLicense(services);
+
+    expect(license).toMatchObject({ name: 'Typed', notes: 'From the Mac' });
+  });
+
+  test('moves a pending reminder to the new date', async () => {
+    const { cloud, services } = await renderSignedIn({
+      expiryDate: '2027-06-01',
+    });
+    await editOnOtherDevice(cloud, { expiryDate: '2027-07-15' });
+
+    await advanceTime(services, 30_000);
+    await advanceTime(services, 10_000);
+
+    expect(services.reminders.notifications).toMatchObject([
+      { fireAt: new Date(2027, 6, 1, 9).getTime() },
+    ]);
+  });
+});
+
+describe('an offline edit that loses to a later edit on another device', () => {
+  async function renderConflict() {
+    const { cloud, services, user } = await renderSignedIn();
+    const mac = await launchDevice(cloud);
+    await setConnected(services, false);
+    await openLicense(user, 'Photo Editor');
+    await pressButton(user, 'Edit');
+    await user.paste(screen.getByLabelText('Notes'), 'From the phone');
+    await pressButton(user, 'Save');
+    await pressButton(user, 'Back');
+    mac.shiftClock(60_000);
+    await mac.editLicense({ notes: 'From the Mac' });
+    await mac.sync();
+    await setConnected(services, true);
+    return { mac, services, user };
+  }
+
+  test('is reported on the list', async () => {
+    await renderConflict();
+
+    expect(
+      screen.getByText('“Photo Editor” was changed on two devices.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('shows beside the winning value after Review', async () => {
+    const { user } = await renderConflict();
+
+    await pressButton(user, 'Review');
+
+    expect(screen.getByText('From the phone')).toBeOnTheScreen();
+    expect(screen.getAllByText('Now: From the Mac')).toHaveLength(1);
+  });
+
+  test('reaches the other device after Restore', async () => {
+    const { mac, services, user } = await renderConflict();
+    await pressButton(user, 'Review');
+
+    const [restoreButton] = screen.getAllByRole('button', {
+      name: /^Restore the version/,
+    });
+    await user.press(restoreButton);
+    await advanceTime(services, 30_000);
+    await mac.sync();
+
+    expect(mac.getLicense().notes).toBe('From the phone');
+    expect(await mac.listConflictNames()).toEqual([]);
   });
 });

@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { startImport } from '../../browser/importActions';
 import { openDestination, pressButton } from '../../browser/pageActions';
 import type { Scene } from '../Scene';
 
@@ -11,6 +12,16 @@ async function scrollToHeading(page: Page, name: string) {
     .getByRole('heading', { name })
     .evaluate(heading => heading.scrollIntoView({ block: 'center' }));
 }
+
+const MANY_CATEGORIES_CSV = `Name,Category,Price
+Alpha,Audio production and mastering,$1299
+Beta,Design,$640
+Gamma,Dev Tools,$420
+Delta,Office,$310
+Epsilon,Video,$250
+Zeta,Fonts,$120
+Eta,Games,$60
+Theta,,$45`;
 
 export const dashboardScenes: Scene[] = [
   { name: 'dashboard-empty', prepare: openDashboard },
@@ -44,6 +55,24 @@ export const dashboardScenes: Scene[] = [
     },
   },
   { name: 'dashboard-large', query: 'sample=1000', prepare: openDashboard },
+  {
+    name: 'dashboard-many-categories',
+    async prepare(page) {
+      await startImport(page, 'Other CSV', {
+        name: 'licenses.csv',
+        mimeType: 'text/csv',
+        buffer: Buffer.from(MANY_CATEGORIES_CSV),
+      });
+      await pressButton(page, 'Import 8 licenses');
+      await pressButton(page, 'Done');
+      await openDashboard(page);
+      await pressButton(page, 'Show all categories');
+    },
+  },
+  {
+    name: 'reminders-not-asked',
+    prepare: page => openDestination(page, 'Settings'),
+  },
   {
     name: 'reminders-denied',
     query,

@@ -98,6 +98,16 @@ export const historyScenes: Scene[] = [
     query,
     prepare: page => openDestination(page, 'Recently deleted'),
   },
+  {
+    name: 'deleted-load-failed',
+    query,
+    async prepare(page) {
+      await page.evaluate(
+        'void (keyfolioServices.database.runTransaction = () => Promise.reject(new Error()))',
+      );
+      await openDestination(page, 'Recently deleted');
+    },
+  },
   { name: 'deleted-full', query, prepare: openRecentlyDeleted },
   {
     name: 'deleted-license',

@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 import {
   enableLock,
   openLockSetup,
+  PREVIEW_PASSWORD,
   submitPassword,
 } from '../../browser/lockActions';
 import { openDestination, pressButton } from '../../browser/pageActions';
@@ -82,6 +83,29 @@ export const settingsScenes: Scene[] = [
     async prepare(page) {
       await enableLock(page, { hasBiometrics: true });
       await page.getByRole('switch', { name: 'App lock' }).click();
+    },
+  },
+  {
+    name: 'lock-change-password',
+    query,
+    async prepare(page) {
+      await enableLock(page);
+      await pressButton(page, 'Change password');
+      await page.getByLabel('Password', { exact: true }).fill(PREVIEW_PASSWORD);
+      await pressButton(page, 'Continue');
+      await page.getByLabel('Repeat password').waitFor();
+    },
+  },
+  {
+    name: 'lock-keychain-error',
+    query,
+    async prepare(page) {
+      await openLockScreen(page);
+      await page.evaluate(`
+        keyfolioServices.secureStorage.getItem = () => Promise.reject(new Error());
+        keyfolioServices.secureStorage.promptResult = 'cancelled';
+        keyfolioServices.appLifecycle.setState('foreground');`);
+      await page.getByRole('button', { name: 'Try again' }).waitFor();
     },
   },
   { name: 'lock-default', query, prepare: page => openLockScreen(page) },

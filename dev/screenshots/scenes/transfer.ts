@@ -10,6 +10,28 @@ async function openReview(page: Page, formatName: string, fixtureName: string) {
   await page.getByRole('button', { name: 'Columns' }).waitFor();
 }
 
+async function openDuplicateReview(page: Page) {
+  const csv = 'Name,Price\nAlpha,$5\nAlpha,$5\nAlpha,$5\nBeta,$7';
+  await startImport(page, 'Other CSV', {
+    name: 'Software purchases 2019 to 2026 (final version).csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(csv),
+  });
+  await page.getByRole('button', { name: 'Columns' }).waitFor();
+}
+
+/** Keeps the next task in progress, since its transaction never finishes. */
+function suspendDatabase(page: Page) {
+  return page.evaluate(
+    'void (keyfolioServices.database.runTransaction = () => new Promise(() => {}))',
+  );
+}
+
+async function startBackup(page: Page) {
+  await pressButton(page, /^Full backup,/);
+  await pressButton(page, 'Export');
+}
+
 export const transferScenes: Scene[] = [
   {
     name: 'transfer-empty',
@@ -26,6 +48,34 @@ export const transferScenes: Scene[] = [
     async prepare(page) {
       await openDestination(page, 'Import & export');
       await pressButton(page, /^Full backup,/);
+    },
+  },
+  {
+    name: 'transfer-exporting',
+    query,
+    async prepare(page) {
+      await openDestination(page, 'Import & export');
+      await suspendDatabase(page);
+      await startBackup(page);
+    },
+  },
+  {
+    name: 'transfer-missing-files',
+    query,
+    async prepare(page) {
+      await openDestination(page, 'Import & export');
+      await page.evaluate('keyfolioServices.fileStore.files.clear()');
+      await startBackup(page);
+      await page.getByRole('dialog').waitFor();
+    },
+  },
+  { name: 'transfer-duplicates', prepare: openDuplicateReview },
+  {
+    name: 'transfer-importing',
+    async prepare(page) {
+      await openReview(page, 'BundleHunt', 'bundlehunt');
+      await suspendDatabase(page);
+      await pressButton(page, 'Import 4 licenses');
     },
   },
   {

@@ -55,6 +55,8 @@ export function NewPasswordForm({
   return (
     <views.VerbatimTextScope>
       <View style={styles.form}>
+        {/* Below the fields, the keyboard would cover it. */}
+        <Banner tone="warning" message={t('lock.newPassword.warning')} />
         <TextField
           ref={password.field.ref}
           label={t('lock.newPassword.label')}
@@ -85,7 +87,6 @@ export function NewPasswordForm({
           onChangeText={confirmation.field.onChange}
           onSubmitEditing={handleSave}
         />
-        <Banner tone="warning" message={t('lock.newPassword.warning')} />
         {children}
         {hasFailed && (
           <Banner tone="danger" message={t('shell.actionFailed')} />

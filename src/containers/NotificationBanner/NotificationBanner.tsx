@@ -1,15 +1,11 @@
-import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import { faBellSlash } from '@fortawesome/free-solid-svg-icons/faBellSlash';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner/Banner';
-import { Card } from '../../components/Card/Card';
-import { IconTile } from '../../components/IconTile/IconTile';
-import { ListRow } from '../../components/ListRow/ListRow';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 
-/** Shows whether reminders can be delivered, and what to do if they cannot. */
+/** Says what to do when reminders cannot be delivered. */
 export function NotificationBanner() {
   const { t } = useTranslation();
   const { urlOpener } = useServices();
@@ -37,24 +33,9 @@ export function NotificationBanner() {
       />
     );
   }
-  if (hasFailed) {
-    return <Banner tone="warning" message={t('reminders.schedulingFailed')} />;
-  }
-  if (permissionStatus === null) {
-    return null;
-  }
   return (
-    <Card hasSeparators>
-      <ListRow
-        leading={<IconTile icon={faBell} color="mint" />}
-        title={t('reminders.permission.title')}
-        subtitle={
-          permissionStatus === 'notDetermined'
-            ? t('reminders.permission.notDeterminedHint')
-            : undefined
-        }
-        value={t(`reminders.permission.${permissionStatus}`)}
-      />
-    </Card>
+    hasFailed && (
+      <Banner tone="warning" message={t('reminders.schedulingFailed')} />
+    )
   );
 }

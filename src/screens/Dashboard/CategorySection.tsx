@@ -38,7 +38,7 @@ export function CategorySection({ total }: CategorySectionProps) {
         title={t('dashboard.categories.title')}
         caption={currency}
       />
-      <Card>
+      <Card style={styles.categoryCard}>
         <View style={styles.donutWithLegend}>
           <DonutChart
             slices={slices.map(({ key, amount, color }) => ({

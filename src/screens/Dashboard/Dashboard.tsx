@@ -38,6 +38,7 @@ export function Dashboard({ navigation }: ScreenProps<'Dashboard'>) {
 
   const selectedTotal =
     totals.find(total => total.currency === currency) ?? totals[0];
+  const hasTwoColumns = width >= TWO_COLUMN_MIN_WIDTH * fontScale;
   const headerBar = (
     <HeaderBar title={t('dashboard.title')} isOnGradient onBack={handleBack} />
   );
@@ -47,6 +48,8 @@ export function Dashboard({ navigation }: ScreenProps<'Dashboard'>) {
       style={styles.screen}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}>
       <ScrollView
+        // A bounce at the top would detach the gradient from the screen's edge.
+        bounces={isScrolled}
         scrollEventThrottle={16}
         onScroll={event =>
           setIsScrolled(event.nativeEvent.contentOffset.y > spacing.sm)
@@ -56,6 +59,7 @@ export function Dashboard({ navigation }: ScreenProps<'Dashboard'>) {
           <TotalSummary
             totals={totals}
             selectedTotal={selectedTotal}
+            hasTwoColumns={hasTwoColumns}
             onSelectCurrency={setCurrency}
           />
         </GradientHeader>
@@ -63,7 +67,7 @@ export function Dashboard({ navigation }: ScreenProps<'Dashboard'>) {
           <OutlookCards />
           <DashboardSections
             total={selectedTotal}
-            hasTwoColumns={width >= TWO_COLUMN_MIN_WIDTH * fontScale}
+            hasTwoColumns={hasTwoColumns}
           />
         </View>
       </ScrollView>

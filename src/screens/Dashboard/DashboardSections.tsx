@@ -25,10 +25,10 @@ export function DashboardSections({
     <View style={hasTwoColumns ? styles.columns : styles.column}>
       <View style={columnStyle}>
         <CategorySection total={total} />
-        <CostsSection total={total} />
+        <UpcomingSection />
       </View>
       <View style={columnStyle}>
-        <UpcomingSection />
+        <CostsSection total={total} />
         <ForecastSection total={total} />
       </View>
     </View>

@@ -23,7 +23,7 @@ export function DisclosureButton({
       aria-expanded={isExpanded}
       onPress={() => onChange(!isExpanded)}
       style={styles.disclosure}>
-      <AppText variant="control" tone="info" style={styles.disclosureLabel}>
+      <AppText variant="control" tone="info" style={styles.shrinking}>
         {label}
       </AppText>
       <Icon

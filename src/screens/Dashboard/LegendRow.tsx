@@ -13,14 +13,14 @@ interface LegendRowProps {
 export function LegendRow({ name, amount, color }: LegendRowProps) {
   const styles = useStyles();
   return (
-    <View accessible aria-label={`${name}, ${amount}`} style={styles.row}>
-      {color && <ColorDot color={color} size={10} />}
-      <View style={styles.rowTitles}>
-        <AppText numberOfLines={2} style={[styles.rowName, styles.legendName]}>
-          {name}
-        </AppText>
-        <AppText style={styles.amount}>{amount}</AppText>
-      </View>
+    <View accessible aria-label={`${name}, ${amount}`} style={styles.legendRow}>
+      {color ? <ColorDot color={color} /> : null}
+      <AppText variant="caption" numberOfLines={2} style={styles.shrinking}>
+        {name}
+      </AppText>
+      <AppText variant="label" style={styles.amount}>
+        {amount}
+      </AppText>
     </View>
   );
 }

@@ -5,23 +5,26 @@ import { Pill } from '../../components/Pill/Pill';
 import type { Currency } from '../../domain/money';
 import type { CurrencyTotal } from '../../domain/totals';
 import { useFormatters } from '../../i18n/useFormatters';
+import { HeaderFigures } from './HeaderFigures';
 import { useStyles } from './styles';
 
 interface TotalSummaryProps {
   totals: CurrencyTotal[];
   /** Undefined when no license has a price. */
   selectedTotal: CurrencyTotal | undefined;
+  hasTwoColumns: boolean;
   onSelectCurrency: (currency: Currency) => void;
 }
 
 export function TotalSummary({
   totals,
   selectedTotal,
+  hasTwoColumns,
   onSelectCurrency,
 }: TotalSummaryProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { formatAmount, formatMoney } = useFormatters();
+  const { formatAmount } = useFormatters();
 
   if (!selectedTotal) {
     return (
@@ -34,20 +37,9 @@ export function TotalSummary({
     );
   }
 
-  const { amount, currency, licenses } = selectedTotal;
   return (
     <>
-      <View accessible>
-        <AppText variant="control" tone="gradientSecondary">
-          {t('dashboard.total.label', { currency })}
-        </AppText>
-        <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
-          {formatMoney(amount, currency)}
-        </AppText>
-        <AppText variant="caption" tone="gradientSecondary">
-          {t('dashboard.total.basis', { count: licenses.length })}
-        </AppText>
-      </View>
+      <HeaderFigures total={selectedTotal} hasTwoColumns={hasTwoColumns} />
       {totals.length > 1 && (
         <View style={styles.currencies}>
           {totals.map(total => (

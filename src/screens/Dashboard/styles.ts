@@ -8,6 +8,13 @@ export const useStyles = createThemedStyles(theme => {
     pinnedHeader: { position: 'absolute', top: 0, left: 0, right: 0 },
     pinnedHeaderContent: { paddingBottom: spacing.md },
     headerBarSlot: { minHeight: sizes.touchTarget },
+    yearlyLine: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'baseline',
+      columnGap: spacing.sm,
+      marginTop: spacing.xs,
+    },
     currencies: {
       flexDirection: 'row',
       flexWrap: 'wrap',
@@ -23,10 +30,11 @@ export const useStyles = createThemedStyles(theme => {
     columns: { flexDirection: 'row', gap: spacing.md },
     column: { gap: spacing.md },
     halfWidth: { flex: 1 },
+    shrinking: { flexShrink: 1 },
 
     outlookRow: { flexDirection: 'row', gap: spacing.md },
     outlookTarget: { flex: 1, borderRadius: radii.card },
-    outlookCard: { flexGrow: 1, gap: spacing.sm },
+    outlookCard: { flexGrow: 1, gap: spacing.xs, paddingVertical: spacing.md },
     outlookFigure: { flex: 1 },
 
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
@@ -51,23 +59,25 @@ export const useStyles = createThemedStyles(theme => {
     },
     footnote: { paddingHorizontal: spacing.xs },
 
+    categoryCard: { padding: spacing.md, paddingRight: spacing.lg },
     donutWithLegend: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
       justifyContent: 'center',
-      columnGap: spacing.xxl,
-      rowGap: spacing.lg,
+      gap: spacing.md,
     },
-    legend: { flexGrow: 1, flexShrink: 1, flexBasis: 200, gap: spacing.sm },
+    // Wraps below the donut when its widest row does not fit beside it.
+    legend: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
+    // Yoga would measure a row with a growing child at the card's full width.
+    legendRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
     mergedCategories: {
       gap: spacing.sm,
       marginLeft: spacing.xs,
-      paddingLeft: spacing.lg,
+      paddingLeft: spacing.sm,
       borderLeftWidth: 2,
       borderLeftColor: colors.separator,
     },
-    legendName: { flexBasis: 72 },
     table: { gap: spacing.sm },
     disclosure: {
       minHeight: sizes.touchTarget,
@@ -79,6 +89,5 @@ export const useStyles = createThemedStyles(theme => {
       marginBottom: -spacing.sm,
       borderRadius: radii.small,
     },
-    disclosureLabel: { flexShrink: 1 },
   };
 });

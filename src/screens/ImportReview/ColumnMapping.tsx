@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText/AppText';
@@ -16,6 +15,7 @@ import {
 import { ColumnItem } from './ColumnItem';
 import { ListWithFooter } from './ListWithFooter';
 import { useStyles } from './styles';
+import { useBackOverride } from './useBackOverride';
 
 const MASKED_EXAMPLE = '••••••••';
 
@@ -42,7 +42,6 @@ export function ColumnMapping({
 }: ColumnMappingProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [settings, setSettings] = useState(initialSettings);
   const { targets, hasHeaderRow } = settings;
   const hasName = targets.includes('name');
@@ -51,10 +50,7 @@ export function ColumnMapping({
     [table, hasHeaderRow],
   );
 
-  // A swipe back closes the mapping, and not the whole import.
-  usePreventRemove(true, ({ data: { action } }) =>
-    action.type === 'POP' ? onCancel() : navigation.dispatch(action),
-  );
+  useBackOverride(true, onCancel);
 
   return (
     <ListWithFooter

@@ -24,7 +24,7 @@ function shortenText(text: string): string {
 
 interface LicenseItemProps {
   item: ClassifiedRow;
-  categoryName: string | undefined;
+  categoriesById: ReadonlyMap<string, { name: string }>;
   isImported: boolean;
   /** Absent once the import is committed. */
   onToggleDuplicate?: () => void;
@@ -32,7 +32,7 @@ interface LicenseItemProps {
 
 export function LicenseItem({
   item: { row, status },
-  categoryName,
+  categoriesById,
   isImported,
   onToggleDuplicate,
 }: LicenseItemProps) {
@@ -47,7 +47,7 @@ export function LicenseItem({
     t('transfer.row.numbered', { rowNumber }),
     ...(status === 'new'
       ? [
-          categoryName,
+          license.categoryId && categoriesById.get(license.categoryId)?.name,
           license.price &&
             license.currency &&
             formatMoney(license.price, license.currency),
@@ -101,7 +101,7 @@ export function LicenseItem({
       </Touchable>
       {isExpanded && (
         <View style={styles.rowExtra}>
-          <LicenseDetails license={license} categoryName={categoryName} />
+          <LicenseDetails license={license} categoriesById={categoriesById} />
         </View>
       )}
       {isDuplicate(status) && onToggleDuplicate && (

@@ -29,8 +29,8 @@ export function RowList({
     () => orderForReview(rows, data.failedRows),
     [rows, data],
   );
-  const categoryNames = useMemo(
-    () => new Map(data.categories.map(({ id, name }) => [id, name])),
+  const categoriesById = useMemo(
+    () => new Map(data.categories.map(category => [category.id, category])),
     [data],
   );
 
@@ -43,7 +43,7 @@ export function RowList({
         'row' in item ? (
           <LicenseItem
             item={item}
-            categoryName={categoryNames.get(item.row.license.categoryId ?? '')}
+            categoriesById={categoriesById}
             isImported={isImported(item, includedRowNumbers)}
             onToggleDuplicate={
               onToggleDuplicate && (() => onToggleDuplicate(item.row.rowNumber))

@@ -46,7 +46,6 @@ export function SummaryTiles({ counts, isCommitted }: SummaryTilesProps) {
             <View
               key={tile.tone}
               accessible
-              role="summary"
               aria-label={[tile.label, figure].join(', ')}
               style={[styles.tile, { backgroundColor: tones[tone].fill }]}>
               <AppText variant="heading" role="none" tone={tone}>

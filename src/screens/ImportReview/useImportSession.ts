@@ -12,6 +12,7 @@ import { logFailure } from '../../services/logFailure';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { importLicenses } from '../../store/thunks/import';
+import { useBackOverride } from './useBackOverride';
 import { useTaskResult } from './useTaskResult';
 
 /** Keeps the review of `source` in step with `settings`. */
@@ -36,6 +37,9 @@ export function useCommit() {
   const { showToast } = useOverlay();
   const { progress, runTask, cancelTask } = useTask();
   const [result, setResult] = useState<ImportResult>();
+
+  // An import that is too late to cancel must still show its result and Undo.
+  useBackOverride(progress !== null, cancelTask);
 
   async function startImport(
     review: Review,

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppMark } from '../../components/AppMark/AppMark';
 import { AppText } from '../../components/AppText/AppText';
 import { Gradient } from '../../components/Gradient/Gradient';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { PasswordCheck } from '../../containers/PasswordCheck/PasswordCheck';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { promptPendingChanged } from '../../store/slices/lockSlice';
@@ -22,24 +23,27 @@ export function Lock() {
   const isHashMissing = useAppSelector(
     state => state.lock.hashStatus === 'missing',
   );
+  const title = t(isHashMissing ? 'lock.missingPassword.title' : 'lock.title');
+  useAnnouncement(title);
 
   return (
-    <View aria-modal style={styles.screen}>
+    <View accessibilityViewIsModal style={styles.screen}>
       <Gradient colors={gradients.header} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
+          style={{ marginTop: insets.top }}
           contentContainerStyle={[
             styles.scrollContent,
-            { paddingTop: insets.top, paddingBottom: insets.bottom },
+            { paddingBottom: insets.bottom },
           ]}>
           <View style={styles.spaceAbove} />
           <View style={styles.column}>
             <View style={styles.titles}>
               <AppMark />
               <AppText variant="heading" style={styles.title}>
-                {t(isHashMissing ? 'lock.missingPassword.title' : 'lock.title')}
+                {title}
               </AppText>
               <AppText tone="gradientSecondary" style={styles.subtitle}>
                 {t(

@@ -32,7 +32,6 @@ export function GeneralSettings() {
         <OptionRow
           title={t('settings.language')}
           leading={<IconTile icon={faGlobe} color="cyan" />}
-          presentation="picker"
           options={[
             { value: null, label: t('settings.systemLanguage') },
             ...LANGUAGES.map(value => ({

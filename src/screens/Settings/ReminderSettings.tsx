@@ -1,20 +1,29 @@
 import { faArrowsRotate } from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
+import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons/faHourglassHalf';
 import { range } from 'es-toolkit/math';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText/AppText';
 import { Card } from '../../components/Card/Card';
 import { IconTile } from '../../components/IconTile/IconTile';
+import { ListRow } from '../../components/ListRow/ListRow';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { NotificationBanner } from '../../containers/NotificationBanner/NotificationBanner';
 import { MAX_LEAD_DAYS, MIN_LEAD_DAYS } from '../../domain/settings';
+import { useAppSelector } from '../../store/hooks';
 import { OptionRow } from './OptionRow';
+import { useStyles } from './styles';
 import { useSetting } from './useSetting';
 
 export function ReminderSettings() {
+  const styles = useStyles();
   const { t } = useTranslation();
   const expiryLeadDays = useSetting('expiryLeadDays');
   const updateLeadDays = useSetting('updateLeadDays');
+  const permissionStatus = useAppSelector(
+    state => state.reminders.permissionStatus,
+  );
   const options = useMemo(
     () =>
       range(MIN_LEAD_DAYS, MAX_LEAD_DAYS + 1).map(count => ({
@@ -29,6 +38,13 @@ export function ReminderSettings() {
       <SectionHeader title={t('settings.reminders')} />
       <NotificationBanner />
       <Card hasSeparators>
+        {permissionStatus && permissionStatus !== 'denied' && (
+          <ListRow
+            leading={<IconTile icon={faBell} color="mint" />}
+            title={t('reminders.permission.title')}
+            value={t(`reminders.permission.${permissionStatus}`)}
+          />
+        )}
         <OptionRow
           title={t('settings.expiryLead')}
           leading={<IconTile icon={faHourglassHalf} color="amber" />}
@@ -44,6 +60,11 @@ export function ReminderSettings() {
           {...updateLeadDays}
         />
       </Card>
+      {permissionStatus === 'notDetermined' && (
+        <AppText variant="caption" tone="secondary" style={styles.footnote}>
+          {t('reminders.permission.notDeterminedHint')}
+        </AppText>
+      )}
     </>
   );
 }

@@ -9,12 +9,12 @@ import { Card } from '../../components/Card/Card';
 import { Pill } from '../../components/Pill/Pill';
 import type { Revision } from '../../database/historyRepository';
 import type { License } from '../../domain/license';
+import { describeLicense } from '../../i18n/describeLicense';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppSelector } from '../../store/hooks';
 import { selectCategoriesById } from '../../store/selectors/library';
 import { compareEntries } from './compareEntries';
 import { ComparisonRow } from './ComparisonRow';
-import { describeLicense } from './describeLicense';
 import { useStyles } from './styles';
 
 interface RevisionCardProps {

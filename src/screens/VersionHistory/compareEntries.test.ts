@@ -3,10 +3,10 @@ import {
   buildKey,
   buildLicense,
 } from '../../../test/support/builders';
+import { describeLicense } from '../../i18n/describeLicense';
 import { getFormatters } from '../../i18n/formatters';
 import { getI18n } from '../../i18n/getI18n';
 import { compareEntries } from './compareEntries';
-import { describeLicense } from './describeLicense';
 
 const category = buildCategory();
 const context = {

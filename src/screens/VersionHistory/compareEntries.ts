@@ -1,5 +1,5 @@
 import { sortBy, uniqBy } from 'es-toolkit/array';
-import type { Entry } from './describeLicense';
+import type { Entry } from '../../i18n/describeLicense';
 
 export interface Comparison {
   id: string;

@@ -1,8 +1,9 @@
+import { pick } from 'es-toolkit/object';
 import type { TFunction } from 'i18next';
-import type { Category } from '../../domain/category';
-import type { CustomField } from '../../domain/customField';
-import type { License } from '../../domain/license';
-import type { Formatters } from '../../i18n/formatters';
+import type { CustomField } from '../domain/customField';
+import type { License } from '../domain/license';
+import { OPTIONAL_TEXT_FIELDS } from '../domain/licenseForm';
+import type { Formatters } from './formatters';
 
 /** One value of a license, as the user reads it. */
 export interface Entry {
@@ -15,10 +16,10 @@ export interface Entry {
   assetId?: string | null;
 }
 
-export interface DescriptionContext {
+interface DescriptionContext {
   t: TFunction;
   formatters: Formatters;
-  categoriesById: ReadonlyMap<string, Category>;
+  categoriesById: ReadonlyMap<string, { name: string }>;
 }
 
 type OptionalEntry = Omit<Entry, 'text'> & { text?: string | null };
@@ -31,8 +32,6 @@ function describeFields(
   const { billingPeriod, categoryId, currency, price } = license;
   const texts = {
     name: license.name,
-    vendor: license.vendor,
-    version: license.version,
     category: categoryId && categoriesById.get(categoryId)?.name,
     purchaseDate: license.purchaseDate && formatDate(license.purchaseDate),
     price: price && currency && formatMoney(price, currency),
@@ -43,11 +42,7 @@ function describeFields(
       billingPeriod && t(license.autoRenews ? 'history.yes' : 'history.no'),
     updateMode: t(`fields.updateModes.${license.updateMode}`),
     updatesUntil: license.updatesUntil && formatDate(license.updatesUntil),
-    licenseeName: license.licenseeName,
-    licenseeEmail: license.licenseeEmail,
-    orderNumber: license.orderNumber,
-    websiteUrl: license.websiteUrl,
-    notes: license.notes,
+    ...pick(license, OPTIONAL_TEXT_FIELDS),
   };
   const fields = Object.keys(texts) as (keyof typeof texts)[];
   return fields.map(id => ({ id, label: t(`fields.${id}`), text: texts[id] }));
