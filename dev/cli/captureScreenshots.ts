@@ -95,7 +95,7 @@ async function captureScene(
         .join('-');
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}.png` });
     }
-    if (consoleErrors.length > 0) {
+    if (consoleErrors.length > 0 && !scene.expectsConsoleErrors) {
       throw new Error(`Console errors: ${consoleErrors.join('\n')}`);
     }
   } finally {

@@ -22,7 +22,9 @@ function PdfViewer({ uri, onError }: PdfViewerProps) {
     }, onError);
   }, [uri, onError]);
 
-  return <iframe title="PDF" src={uri} style={frameStyle} />;
+  return (
+    <iframe title="PDF" src={`${uri}#toolbar=0&view=FitH`} style={frameStyle} />
+  );
 }
 
 async function readDroppedItem(

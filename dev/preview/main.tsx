@@ -1,6 +1,7 @@
 import { AppRegistry } from 'react-native';
 import { App } from '../../src/App';
 import { seedSampleLibrary } from '../sample/seedSampleLibrary';
+import { addAccessibilityStandIns } from './addAccessibilityStandIns';
 import { createPreviewServices } from './createPreviewServices';
 import { createSampleIcon } from './createSampleIcon';
 import { loadFonts } from './loadFonts';
@@ -35,6 +36,7 @@ async function startPreview() {
   }
 
   await loadFonts();
+  addAccessibilityStandIns();
   Object.assign(window, { keyfolioServices: services });
   AppRegistry.registerComponent('Keyfolio', () => App);
   AppRegistry.runApplication('Keyfolio', {

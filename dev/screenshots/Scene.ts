@@ -6,6 +6,8 @@ export interface Scene {
   name: string;
   /** The preview's query, as in `sample=48`. Empty opens an empty library. */
   query?: string;
+  /** For a state that React reports on the console, such as a render error. */
+  expectsConsoleErrors?: boolean;
   /**
    * Drives the freshly opened preview to the state, with English labels. For
    * another language, the capture switches after this resolves.

@@ -8,9 +8,9 @@ beforeEach(() => jest.clearAllMocks());
 test('a message is announced', () => {
   renderHook(() => useAnnouncement('Key copied'));
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    'Key copied',
-  );
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenCalledWith('Key copied', { queue: true });
 });
 
 test('a message beneath the lock screen is not announced', () => {
@@ -20,5 +20,7 @@ test('a message beneath the lock screen is not announced', () => {
     ),
   });
 
-  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).not.toHaveBeenCalled();
 });

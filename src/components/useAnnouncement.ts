@@ -7,7 +7,10 @@ export function useAnnouncement(message: string | undefined): void {
   const isConcealed = useContext(ConcealmentContext);
   useEffect(() => {
     if (message && !isConcealed) {
-      AccessibilityInfo.announceForAccessibility(message);
+      // Queued, so that several field errors are all spoken.
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+        queue: true,
+      });
     }
   }, [isConcealed, message]);
 }

@@ -27,7 +27,11 @@ export function useAppNavigation() {
         const homeRoutes = state.routes.slice(0, 1);
         const routes =
           name === 'Home' ? homeRoutes : [...homeRoutes, { name, params }];
-        return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+        return CommonActions.reset({
+          ...state,
+          routes,
+          index: routes.length - 1,
+        });
       });
     }
 

@@ -16,6 +16,7 @@ export function useCopyKey() {
       const items = keys.map((key, index) => ({
         label: key.label ?? t('fields.numberedKey', { position: index + 1 }),
         caption: key.keyValue,
+        isCaptionMono: true,
         onPress: () => copyText(key.keyValue, t('detail.keyCopied')),
       }));
       if (items.length > 1) {

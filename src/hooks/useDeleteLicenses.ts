@@ -10,7 +10,7 @@ import { useActionRunner } from './useActionRunner';
 
 /**
  * Returns a function that asks, deletes and offers Undo. It resolves to
- * whether the licenses were deleted.
+ * whether the licenses were deleted. `onConfirm` runs before the deletion.
  */
 export function useDeleteLicenses() {
   const { t } = useTranslation();
@@ -33,7 +33,10 @@ export function useDeleteLicenses() {
       .join(' ');
   }
 
-  return async (licenses: readonly License[]): Promise<boolean> => {
+  return async (
+    licenses: readonly License[],
+    onConfirm?: () => void,
+  ): Promise<boolean> => {
     const ids = licenses.map(license => license.id);
     const onlyName = licenses.length === 1 ? licenses[0]?.name : undefined;
     const isConfirmed = await requestConfirmation({
@@ -44,21 +47,22 @@ export function useDeleteLicenses() {
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    return (
-      isConfirmed &&
-      runAction('deleteLicenses', async () => {
-        await dispatch(deleteLicenses(ids));
-        showToast({
-          message: t('detail.delete.done', { count: ids.length }),
-          action: {
-            label: t('common.undo'),
-            onPress: () =>
-              runAction('restoreDeletedLicenses', () =>
-                dispatch(restoreDeletedLicenses(ids)),
-              ),
-          },
-        });
-      })
-    );
+    if (!isConfirmed) {
+      return false;
+    }
+    onConfirm?.();
+    return runAction('deleteLicenses', async () => {
+      await dispatch(deleteLicenses(ids));
+      showToast({
+        message: t('detail.delete.done', { count: ids.length }),
+        action: {
+          label: t('common.undo'),
+          onPress: () =>
+            runAction('restoreDeletedLicenses', () =>
+              dispatch(restoreDeletedLicenses(ids)),
+            ),
+        },
+      });
+    });
   };
 }

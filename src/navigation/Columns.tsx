@@ -1,4 +1,7 @@
-import type { StackNavigationState } from '@react-navigation/native';
+import {
+  useNavigation,
+  type StackNavigationState,
+} from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,6 +28,7 @@ export function Columns({ state, children }: ColumnsProps) {
   const styles = useStyles();
   const layout = useLayout();
   const { left, right } = useSafeAreaInsets();
+  const navigation = useNavigation();
   const topRouteName = state.routes[state.index]?.name;
 
   useAppCommands();
@@ -46,7 +50,13 @@ export function Columns({ state, children }: ColumnsProps) {
           />
         </View>
       )}
-      <View style={styles.root}>{children}</View>
+      {/* VoiceOver's escape gesture, which a native header would handle. */}
+      <View
+        collapsable={false}
+        onAccessibilityEscape={state.index > 0 ? navigation.goBack : undefined}
+        style={styles.root}>
+        {children}
+      </View>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import type { FileReference } from '../domain/fileReference';
 export type RouteParameters = {
   Home: undefined;
   Detail: { licenseId: string };
-  Editor: { licenseId: string } | undefined;
+  Editor: { licenseId: string; shouldFocusKey?: boolean } | undefined;
   /** Carries the reference, since the file may belong to an unsaved form. */
   FilePreview: { file: FileReference };
   VersionHistory: { licenseId: string };

@@ -7,9 +7,11 @@ import {
   type BrowserFile,
 } from '../../browser/editorActions';
 import { openLicense, pressButton } from '../../browser/pageActions';
+import { createInvoicePdf } from '../../sample/createInvoicePdf';
 import type { Scene } from '../Scene';
 
 const query = 'sample=12';
+const PDF_RENDER_DURATION_MS = 2000;
 
 function createFile(name: string, mimeType: string, sizeBytes: number) {
   return { name, mimeType, buffer: Buffer.alloc(sizeBytes) };
@@ -42,6 +44,13 @@ export const editorScenes: Scene[] = [
     async prepare(page) {
       await editSample(page);
       await scrollToSection(page, 'Purchase');
+    },
+  },
+  {
+    name: 'editor-calendar',
+    async prepare(page) {
+      await pressButton(page, 'Add license');
+      await pressButton(page, 'Expiry date');
     },
   },
   {
@@ -149,6 +158,24 @@ export const editorScenes: Scene[] = [
         mimeType: 'image/png',
         buffer: await page.screenshot(),
       });
+    },
+  },
+  {
+    name: 'file-pdf',
+    async prepare(page) {
+      await previewAttachment(page, {
+        name: 'Invoice 2026.pdf',
+        mimeType: 'application/pdf',
+        buffer: Buffer.from(
+          createInvoicePdf([
+            'Northlight Software',
+            'Invoice A-206542',
+            'Brushwork: USD 99.00',
+          ]),
+        ),
+      });
+      // Chromium's PDF viewer raises no event that a page can observe.
+      await page.waitForTimeout(PDF_RENDER_DURATION_MS);
     },
   },
   {

@@ -1,4 +1,10 @@
-import { openDestination, openLicense, pressButton, pressMenuItem, searchLicenses } from '../../browser/pageActions';
+import {
+  openDestination,
+  openLicense,
+  pressButton,
+  pressMenuItem,
+  searchLicenses,
+} from '../../browser/pageActions';
 import type { Scene } from '../Scene';
 
 const query = 'sample=48';
@@ -14,10 +20,26 @@ export const listScenes: Scene[] = [
       await page.mouse.wheel(0, 600);
     },
   },
-  { name: 'list-compact', query, prepare: page => pressButton(page, 'Compact view') },
-  { name: 'list-search', query, prepare: page => searchLicenses(page, 'north') },
-  { name: 'list-no-results', query, prepare: page => searchLicenses(page, 'zebra') },
-  { name: 'list-key-choice', query, prepare: page => pressButton(page, 'Copy key of Brushwork') },
+  {
+    name: 'list-compact',
+    query,
+    prepare: page => pressButton(page, 'Compact view'),
+  },
+  {
+    name: 'list-search',
+    query,
+    prepare: page => searchLicenses(page, 'north'),
+  },
+  {
+    name: 'list-no-results',
+    query,
+    prepare: page => searchLicenses(page, 'zebra'),
+  },
+  {
+    name: 'list-key-choice',
+    query,
+    prepare: page => pressButton(page, 'Copy key of Brushwork'),
+  },
   {
     name: 'list-bulk',
     query,
@@ -27,7 +49,20 @@ export const listScenes: Scene[] = [
       await page.getByRole('checkbox', { name: /^Clipstack,/ }).click();
     },
   },
-  { name: 'detail-full', query, prepare: page => openLicense(page, 'Brushwork') },
+  {
+    name: 'detail-full',
+    query,
+    prepare: page => openLicense(page, 'Brushwork'),
+  },
+  {
+    name: 'detail-scrolled',
+    query,
+    async prepare(page) {
+      await openLicense(page, 'Brushwork');
+      await page.getByText('Expiry', { exact: true }).hover();
+      await page.mouse.wheel(0, 36);
+    },
+  },
   {
     name: 'detail-end',
     query,
@@ -54,8 +89,15 @@ export const listScenes: Scene[] = [
       await pressMenuItem(page, 'Delete');
     },
   },
-  { name: 'categories-empty', prepare: page => openDestination(page, 'Categories') },
-  { name: 'categories-full', query, prepare: page => openDestination(page, 'Categories') },
+  {
+    name: 'categories-empty',
+    prepare: page => openDestination(page, 'Categories'),
+  },
+  {
+    name: 'categories-full',
+    query,
+    prepare: page => openDestination(page, 'Categories'),
+  },
   {
     name: 'categories-error',
     query,

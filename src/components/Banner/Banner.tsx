@@ -7,6 +7,7 @@ import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { StatusTone } from '../../styles/colors';
+import { useIsTextLarge } from '../../styles/layout';
 import { useTheme } from '../../styles/ThemeContext';
 import { AppText } from '../AppText/AppText';
 import type { Action } from '../Button/Button';
@@ -43,6 +44,7 @@ export function Banner({
   const { t } = useTranslation();
   const backgroundColor = useTheme().tones[tone].fill;
   const isError = tone === 'danger';
+  const isTextLarge = useIsTextLarge();
   useAnnouncement(isError ? message : undefined);
 
   return (
@@ -53,23 +55,25 @@ export function Banner({
         { backgroundColor },
       ]}>
       <Icon icon={icon} tone={tone} />
-      <AppText
-        role={isError ? 'alert' : undefined}
-        variant="control"
-        tone={tone}
-        style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <Touchable
-          label={action.label}
-          onPress={() => action.onPress()}
-          style={styles.action}>
-          <AppText variant="control" tone={tone} style={styles.actionLabel}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      <View style={isTextLarge ? styles.stackedBody : styles.body}>
+        <AppText
+          role={isError ? 'alert' : undefined}
+          variant="control"
+          tone={tone}
+          style={[styles.message, !isTextLarge && styles.inlineMessage]}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            label={action.label}
+            onPress={() => action.onPress()}
+            style={[styles.action, !isTextLarge && styles.inlineAction]}>
+            <AppText variant="control" tone={tone} style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
       {onDismiss && (
         <IconButton
           icon={faXmark}

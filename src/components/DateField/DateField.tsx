@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { toCalendarDate, type CalendarDate } from '../../domain/calendarDate';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useServices } from '../../services/ServicesContext';
+import { ExpandedArea } from '../FieldFrame/ExpandedArea';
 import { FieldButton } from '../FieldFrame/FieldButton';
 import { FieldFrame, type FieldProps } from '../FieldFrame/FieldFrame';
 import { useExpansion } from '../FieldFrame/useExpansion';
@@ -64,7 +65,7 @@ export function DateField({
         onPress={toggleExpansion}
       />
       {isExpanded && (
-        <>
+        <ExpandedArea>
           <views.DatePicker
             accessibilityLabel={label}
             locale={locale}
@@ -75,7 +76,7 @@ export function DateField({
             <Pill label={t('common.today')} onPress={handleTodayPress} />
             <Pill label={t('common.done')} onPress={toggleExpansion} />
           </View>
-        </>
+        </ExpandedArea>
       )}
     </FieldFrame>
   );

@@ -2,6 +2,7 @@ import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTrian
 import { ScrollView } from 'react-native';
 import { Button, type Action } from '../Button/Button';
 import { EmptyState } from '../EmptyState/EmptyState';
+import { useAnnouncement } from '../useAnnouncement';
 import { useStyles } from './styles';
 
 interface ErrorScreenProps {
@@ -12,6 +13,7 @@ interface ErrorScreenProps {
 
 export function ErrorScreen({ title, message, action }: ErrorScreenProps) {
   const styles = useStyles();
+  useAnnouncement(title);
   return (
     <ScrollView
       contentInsetAdjustmentBehavior="automatic"

@@ -1,8 +1,9 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faCircle } from '@fortawesome/free-regular-svg-icons/faCircle';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { StatusTone } from '../../styles/colors';
+import { useIsTextLarge } from '../../styles/layout';
 import { AppText } from '../AppText/AppText';
 import { Badge } from '../Badge/Badge';
 import { ColorDot } from '../ColorDot/ColorDot';
@@ -10,9 +11,6 @@ import { Icon } from '../Icon/Icon';
 import { LicenseIcon } from '../LicenseIcon/LicenseIcon';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './styles';
-
-/** From this text size on, the badge moves below the name. */
-const LARGE_FONT_SCALE = 1.3;
 
 interface LicenseRowProps {
   name: string;
@@ -45,7 +43,7 @@ export function LicenseRow({
   onLongPress,
 }: LicenseRowProps) {
   const styles = useStyles();
-  const isTextLarge = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const isTextLarge = useIsTextLarge();
   const isBulkMode = isChecked !== undefined;
   const colorDot = categoryColor && <ColorDot color={categoryColor} />;
 
@@ -64,6 +62,7 @@ export function LicenseRow({
         style={[
           styles.content,
           isCompact && styles.compactContent,
+          isTextLarge && styles.largeTextContent,
           isBulkMode && styles.bulkContent,
         ]}>
         {isBulkMode && (

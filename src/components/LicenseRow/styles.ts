@@ -14,11 +14,12 @@ export const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
     outlineOffset: -2,
   },
   compactContent: { minHeight: sizes.compactRow },
+  largeTextContent: { paddingVertical: spacing.md },
   bulkContent: { paddingRight: spacing.md },
   titles: { flex: 1, gap: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrinking: { flexShrink: 1 },
   badge: { alignSelf: 'center', marginLeft: -spacing.xs },
-  stackedBadge: { alignSelf: 'flex-start' },
+  stackedBadge: { alignSelf: 'flex-start', marginTop: spacing.xs },
   trailing: { position: 'absolute', right: spacing.sm },
 }));

@@ -1,6 +1,7 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
+import { useIsTextLarge } from '../../styles/layout';
 import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
 import { Touchable } from '../Touchable/Touchable';
@@ -41,6 +42,7 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const content = (
     <>
       {leading}
@@ -56,8 +58,11 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {value && isTextLarge ? (
+          <AppText tone="secondary">{value}</AppText>
+        ) : null}
       </View>
-      {value ? (
+      {value && !isTextLarge ? (
         <AppText tone="secondary" style={styles.value}>
           {value}
         </AppText>

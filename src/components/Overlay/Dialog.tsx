@@ -3,8 +3,8 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../AppText/AppText';
 import { ButtonRow } from '../Button/ButtonRow';
-import { useAnnouncement } from '../useAnnouncement';
 import { useStyles } from './styles';
+import { useAccessibilityFocus } from './useAccessibilityFocus';
 import { useKeyboardHeight } from './useKeyboardHeight';
 
 interface DialogProps {
@@ -20,7 +20,7 @@ export function Dialog({ title, message, actions, children }: DialogProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottom = Math.max(insets.bottom, useKeyboardHeight());
-  useAnnouncement(title);
+  const titlesRef = useAccessibilityFocus();
 
   return (
     <View style={[styles.centeredArea, { top: insets.top, bottom }]}>
@@ -32,7 +32,7 @@ export function Dialog({ title, message, actions, children }: DialogProps) {
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.dialogContent}>
-          <View style={styles.dialogTitles}>
+          <View ref={titlesRef} accessible style={styles.dialogTitles}>
             <AppText variant="section">{title}</AppText>
             {message ? <AppText tone="secondary">{message}</AppText> : null}
           </View>

@@ -11,6 +11,7 @@ import { getMenuPosition } from './getMenuPosition';
 import { MenuRow } from './MenuRow';
 import type { MenuOptions } from './OverlayContext';
 import { useStyles } from './styles';
+import { useAccessibilityFocus } from './useAccessibilityFocus';
 
 interface MenuProps extends MenuOptions {
   onClose: () => void;
@@ -20,6 +21,7 @@ export function Menu({ title, anchor, items, onClose }: MenuProps) {
   const styles = useStyles();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const firstRowRef = useAccessibilityFocus();
   const [anchorFrame, setAnchorFrame] = useState<LayoutRectangle>();
 
   useLayoutEffect(() => {
@@ -57,6 +59,7 @@ export function Menu({ title, anchor, items, onClose }: MenuProps) {
           {items.map((item, index) => (
             <MenuRow
               key={index}
+              ref={index === 0 ? firstRowRef : undefined}
               {...item}
               onPress={() => {
                 onClose();

@@ -1,4 +1,5 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import type { Ref } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../AppText/AppText';
 import { ColorDot } from '../ColorDot/ColorDot';
@@ -7,19 +8,26 @@ import { Touchable } from '../Touchable/Touchable';
 import type { MenuItem } from './OverlayContext';
 import { useStyles } from './styles';
 
+interface MenuRowProps extends MenuItem {
+  ref?: Ref<View>;
+}
+
 export function MenuRow({
   label,
   caption,
+  isCaptionMono,
   icon,
   color,
   isSelected,
   isDestructive,
+  ref,
   onPress,
-}: MenuItem) {
+}: MenuRowProps) {
   const styles = useStyles();
   const tone = isDestructive ? 'danger' : 'primary';
   return (
     <Touchable
+      ref={ref}
       role="menuitem"
       label={label}
       accessibilityHint={caption}
@@ -41,7 +49,11 @@ export function MenuRow({
           {label}
         </AppText>
         {caption ? (
-          <AppText variant="caption" tone="secondary" numberOfLines={2}>
+          <AppText
+            variant="caption"
+            tone="secondary"
+            numberOfLines={2}
+            style={isCaptionMono && styles.monoCaption}>
             {caption}
           </AppText>
         ) : null}

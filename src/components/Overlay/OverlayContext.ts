@@ -25,6 +25,7 @@ export interface ConfirmationOptions {
 
 export interface MenuItem extends Action {
   caption?: string;
+  isCaptionMono?: boolean;
   icon?: IconDefinition;
   /** The color of a leading dot. */
   color?: string;

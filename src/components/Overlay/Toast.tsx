@@ -18,6 +18,7 @@ import { useKeyboardHeight } from './useKeyboardHeight';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
+const MAX_TEXT_SCALE = 1.5;
 
 const toneGlyphs = {
   success: { icon: faCircleCheck, colorName: 'toastSuccess' },
@@ -60,7 +61,10 @@ export function Toast({
       <View style={[styles.toastBounds, !action && styles.inert]}>
         <Animated.View entering={fadeIn} style={styles.toast}>
           <Icon icon={icon} color={colors[colorName]} />
-          <AppText role="alert" style={styles.toastMessage}>
+          <AppText
+            role="alert"
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            style={styles.toastMessage}>
             {message}
           </AppText>
           {action && (
@@ -68,7 +72,10 @@ export function Toast({
               label={action.label}
               onPress={handleActionPress}
               style={styles.toastAction}>
-              <AppText variant="rowTitle" style={styles.toastActionLabel}>
+              <AppText
+                variant="rowTitle"
+                maxFontSizeMultiplier={MAX_TEXT_SCALE}
+                style={styles.toastActionLabel}>
                 {action.label}
               </AppText>
             </Touchable>

@@ -1,7 +1,7 @@
 import { createThemedStyles } from '../../styles/createThemedStyles';
 
 export const useStyles = createThemedStyles(
-  ({ colors, radii, shadows, sizes, spacing }) => ({
+  ({ colors, fonts, radii, shadows, sizes, spacing }) => ({
     root: { flex: 1 },
     scrim: { backgroundColor: colors.scrim, cursor: 'auto' },
     menuScrim: { opacity: 0.35 },
@@ -42,6 +42,7 @@ export const useStyles = createThemedStyles(
     },
     menuGlyph: { width: 18, alignItems: 'center' },
     menuLabels: { flex: 1 },
+    monoCaption: { fontFamily: fonts.mono },
 
     toastArea: {
       position: 'absolute',

@@ -1,5 +1,6 @@
 import { faSort } from '@fortawesome/free-solid-svg-icons/faSort';
 import { useServices } from '../../services/ServicesContext';
+import { ExpandedArea } from '../FieldFrame/ExpandedArea';
 import { FieldButton } from '../FieldFrame/FieldButton';
 import { FieldFrame, type FieldProps } from '../FieldFrame/FieldFrame';
 import { useExpansion } from '../FieldFrame/useExpansion';
@@ -40,12 +41,14 @@ export function PickerField<Value extends string>({
         onPress={toggleExpansion}
       />
       {isExpanded && (
-        <OptionPicker
-          accessibilityLabel={label}
-          options={options}
-          value={value}
-          onChange={handleChange}
-        />
+        <ExpandedArea>
+          <OptionPicker
+            accessibilityLabel={label}
+            options={options}
+            value={value}
+            onChange={handleChange}
+          />
+        </ExpandedArea>
       )}
     </FieldFrame>
   );

@@ -10,6 +10,8 @@ import { useStyles } from './styles';
 interface PillProps {
   label: string;
   accessibilityLabel?: string;
+  /** Cuts the label after one line, for a name that the user has entered. */
+  isTruncated?: boolean;
   icon?: IconDefinition;
   dotColor?: string;
   variant?: 'chip' | 'onGradient' | 'primary';
@@ -25,6 +27,7 @@ interface PillProps {
 export function Pill({
   label,
   accessibilityLabel = label,
+  isTruncated = false,
   icon,
   dotColor,
   variant = 'chip',
@@ -44,7 +47,7 @@ export function Pill({
       <AppText
         variant="control"
         tone={tone}
-        numberOfLines={1}
+        numberOfLines={isTruncated ? 1 : undefined}
         style={styles.label}>
         {label}
       </AppText>
@@ -61,7 +64,7 @@ export function Pill({
       aria-selected={isSelected}
       isDisabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.target}>
+      style={[styles.target, size === 'large' && styles.largeTarget]}>
       {content}
     </Touchable>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../AppText/AppText';
+import { TextScaleLimit } from '../AppText/TextScaleLimit';
 import { IconButton } from '../IconButton/IconButton';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './styles';
@@ -27,39 +28,38 @@ export function HeaderBar({
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <View style={styles.bar}>
-      {onBack && (
-        <IconButton
-          icon={faChevronLeft}
-          label={t('common.back')}
-          variant={isOnGradient ? 'onGradient' : 'chip'}
-          onPress={onBack}
-        />
-      )}
-      {onCancel && (
-        <Touchable
-          label={t('common.cancel')}
-          onPress={() => onCancel()}
-          style={styles.cancel}>
-          <AppText variant="input" maxFontSizeMultiplier={1.3}>
-            {t('common.cancel')}
-          </AppText>
-        </Touchable>
-      )}
-      <View style={styles.titleSlot}>
-        {title ? (
-          <AppText
-            variant="section"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
-            style={onCancel && styles.centeredTitle}>
-            {title}
-          </AppText>
-        ) : null}
+    <TextScaleLimit>
+      <View style={styles.bar}>
+        {onBack && (
+          <IconButton
+            icon={faChevronLeft}
+            label={t('common.back')}
+            variant={isOnGradient ? 'onGradient' : 'chip'}
+            onPress={onBack}
+          />
+        )}
+        {onCancel && (
+          <Touchable
+            label={t('common.cancel')}
+            onPress={() => onCancel()}
+            style={styles.cancel}>
+            <AppText variant="input">{t('common.cancel')}</AppText>
+          </Touchable>
+        )}
+        <View style={styles.titleSlot}>
+          {title ? (
+            <AppText
+              variant="section"
+              numberOfLines={2}
+              style={onCancel && styles.centeredTitle}>
+              {title}
+            </AppText>
+          ) : null}
+        </View>
+        <View style={[styles.actions, onCancel && styles.formActions]}>
+          {actions}
+        </View>
       </View>
-      <View style={[styles.actions, onCancel && styles.formActions]}>
-        {actions}
-      </View>
-    </View>
+    </TextScaleLimit>
   );
 }

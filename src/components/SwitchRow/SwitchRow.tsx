@@ -24,7 +24,8 @@ export function SwitchRow({
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // On iOS, Switch ignores aria-label.
+          accessibilityLabel={rowProps.title}
           value={value}
           disabled={isDisabled}
           trackColor={{ true: colors.switchTrack, false: colors.inputBorder }}

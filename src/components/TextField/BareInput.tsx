@@ -2,6 +2,7 @@ import { useContext, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '../../styles/ThemeContext';
 import { ActivityContext } from '../ActivityContext';
+import { MaxTextScaleContext } from '../AppText/TextScaleLimit';
 import { useStyles } from './styles';
 
 export interface BareInputProps extends TextInputProps {
@@ -17,6 +18,7 @@ export function BareInput({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const reportActivity = useContext(ActivityContext);
+  const maxScale = useContext(MaxTextScaleContext);
 
   function handleChangeText(text: string) {
     reportActivity();
@@ -26,7 +28,7 @@ export function BareInput({
   return (
     <TextInput
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxScale}
       placeholderTextColor={colors.secondaryText}
       {...inputProps}
       onChangeText={handleChangeText}

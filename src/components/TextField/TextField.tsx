@@ -9,6 +9,12 @@ import { IconButton } from '../IconButton/IconButton';
 import { BareInput, type BareInputProps } from './BareInput';
 import { useStyles } from './styles';
 
+/**
+ * Up to this length a multiline input grows instead of scrolling. iOS then
+ * keeps its caret above the keyboard, and a drag on it scrolls the form.
+ */
+const MAX_GROWING_LENGTH = 600;
+
 const verbatimProps: TextInputProps = {
   autoCapitalize: 'none',
   autoCorrect: false,
@@ -45,6 +51,7 @@ export function TextField({
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const isScrollable = (inputProps.value?.length ?? 0) > MAX_GROWING_LENGTH;
 
   return (
     <FieldFrame
@@ -58,6 +65,7 @@ export function TextField({
           accessibilityLabel={accessibilityLabel}
           accessibilityHint={error}
           secureTextEntry={isSecure && !isRevealed}
+          {...(inputProps.multiline && { scrollEnabled: isScrollable })}
           {...((isMono || isSecure) && verbatimProps)}
           {...inputProps}
           onFocus={event => {
@@ -70,6 +78,7 @@ export function TextField({
           }}
           style={[
             inputProps.multiline && styles.multiline,
+            inputProps.multiline && isScrollable && styles.scrollable,
             isMono && styles.mono,
             isTall && styles.tall,
           ]}

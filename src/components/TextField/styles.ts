@@ -15,10 +15,10 @@ export const useStyles = createThemedStyles(
       outlineWidth: 0,
     },
     multiline: {
-      maxHeight: 280,
       paddingTop: spacing.md,
       paddingBottom: spacing.md,
     },
+    scrollable: { maxHeight: 280 },
     mono: { fontFamily: fonts.mono, fontSize: typography.mono.fontSize },
     tall: { minHeight: 104 },
   }),

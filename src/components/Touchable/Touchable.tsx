@@ -39,8 +39,11 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={isDisabled}
-      onHoverIn={() => setIsHovered(true)}
-      onHoverOut={() => setIsHovered(false)}
+      // On iOS, Pressable never calls onHoverIn or onHoverOut.
+      onPointerEnter={event =>
+        setIsHovered(event.nativeEvent.pointerType !== 'touch')
+      }
+      onPointerLeave={() => setIsHovered(false)}
       {...pressableProps}
       style={({ pressed }) => [
         styles.touchable,

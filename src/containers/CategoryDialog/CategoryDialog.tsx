@@ -93,7 +93,7 @@ export function CategoryDialog({
         autoCapitalize="words"
         enterKeyHint="done"
         onChangeText={handleNameChange}
-        onSubmitEditing={handleSave}
+        onSubmitEditing={isSaving ? undefined : handleSave}
       />
       <ColorSwatches value={colorHex} onChange={setColorHex} />
     </Dialog>

@@ -31,6 +31,7 @@ export function FileChip({ file }: FileChipProps) {
         label={file.title}
         icon={hasProblem ? faTriangleExclamation : faFileLines}
         size="small"
+        isTruncated
         onPress={() => pushRoute('FilePreview', { file })}
       />
       <AppText

@@ -1,10 +1,11 @@
 import { faTag } from '@fortawesome/free-solid-svg-icons/faTag';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText/AppText';
+import { TextScaleLimit } from '../../components/AppText/TextScaleLimit';
 import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/Button/ButtonRow';
 import { useOverlay } from '../../components/Overlay/OverlayContext';
@@ -66,46 +67,50 @@ export function BulkBar() {
     }
   }
 
+  // The search field's keyboard would cover this bar.
+  useEffect(() => Keyboard.dismiss(), []);
   useMenuCommand('cancel', exitBulkMode);
   useMenuCommand('delete', handleDelete, count > 0);
 
   return (
-    <View ref={anchor} style={[styles.bulkBar, { paddingBottom }]}>
-      <View style={styles.bulkSummary}>
-        <AppText variant="rowTitle" style={styles.toolbarTitle}>
-          {t('list.bulk.selectedCount', { count })}
-        </AppText>
-        <Pill
-          label={t(
-            isAllChecked ? 'list.bulk.deselectAll' : 'list.bulk.selectAll',
-          )}
-          onPress={handleSelectAll}
-        />
-        <Pill
-          label={t('common.done')}
-          variant="primary"
-          onPress={exitBulkMode}
-        />
+    <TextScaleLimit>
+      <View ref={anchor} style={[styles.bulkBar, { paddingBottom }]}>
+        <View style={styles.bulkSummary}>
+          <AppText variant="rowTitle" style={styles.toolbarTitle}>
+            {t('list.bulk.selectedCount', { count })}
+          </AppText>
+          <Pill
+            label={t(
+              isAllChecked ? 'list.bulk.deselectAll' : 'list.bulk.selectAll',
+            )}
+            onPress={handleSelectAll}
+          />
+          <Pill
+            label={t('common.done')}
+            variant="primary"
+            onPress={exitBulkMode}
+          />
+        </View>
+        <ButtonRow>
+          <Button
+            label={t('fields.category')}
+            accessibilityLabel={t('list.bulk.assignCategory')}
+            icon={faTag}
+            variant="secondary"
+            isDisabled={count === 0}
+            onPress={() =>
+              chooseCategory({ anchor, onChoose: handleCategoryChoice })
+            }
+          />
+          <Button
+            label={t('common.delete')}
+            icon={faTrash}
+            variant="destructive"
+            isDisabled={count === 0}
+            onPress={handleDelete}
+          />
+        </ButtonRow>
       </View>
-      <ButtonRow>
-        <Button
-          label={t('fields.category')}
-          accessibilityLabel={t('list.bulk.assignCategory')}
-          icon={faTag}
-          variant="secondary"
-          isDisabled={count === 0}
-          onPress={() =>
-            chooseCategory({ anchor, onChoose: handleCategoryChoice })
-          }
-        />
-        <Button
-          label={t('common.delete')}
-          icon={faTrash}
-          variant="destructive"
-          isDisabled={count === 0}
-          onPress={handleDelete}
-        />
-      </ButtonRow>
-    </View>
+    </TextScaleLimit>
   );
 }

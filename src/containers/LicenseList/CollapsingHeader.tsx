@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
@@ -7,6 +7,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText/AppText';
+import { TextScaleLimit } from '../../components/AppText/TextScaleLimit';
 import { GradientHeader } from '../../components/GradientHeader/GradientHeader';
 import { useAppSelector } from '../../store/hooks';
 import { selectLicenses } from '../../store/selectors/library';
@@ -35,6 +36,14 @@ export const CollapsingHeader = memo(function CollapsingHeader({
   );
   const [titleHeight, setTitleHeight] = useState(0);
   const collapseDistance = titleHeight + spacing.md;
+  const headerRef = useRef<View>(null);
+
+  // onLayout arrives a frame late, which would show the rows beneath the header.
+  useLayoutEffect(() => {
+    headerRef.current?.measure((_x, _y, _width, height) =>
+      onHeightChange(height),
+    );
+  }, [onHeightChange]);
 
   const headerStyle = useAnimatedStyle(() => ({
     transform: [
@@ -54,23 +63,24 @@ export const CollapsingHeader = memo(function CollapsingHeader({
 
   return (
     <Animated.View
+      ref={headerRef}
       style={[styles.floatingHeader, headerStyle]}
       onLayout={event => onHeightChange(event.nativeEvent.layout.height)}>
       <GradientHeader>
-        <Animated.View
-          style={[styles.titleRow, titleStyle]}
-          onLayout={event => setTitleHeight(event.nativeEvent.layout.height)}>
-          <View style={styles.growing}>
-            <AppText variant="title" maxFontSizeMultiplier={1.3}>
-              {t('list.title')}
-            </AppText>
-            <AppText variant="caption" tone="gradientSecondary">
-              {licenseCount > 0 ? summary : t('list.tagline')}
-            </AppText>
-          </View>
-          <DestinationButtons variant="onGradient" />
-        </Animated.View>
-        {licenseCount > 0 && <ListSearchField variant="surface" />}
+        <TextScaleLimit>
+          <Animated.View
+            style={[styles.titleRow, titleStyle]}
+            onLayout={event => setTitleHeight(event.nativeEvent.layout.height)}>
+            <View style={styles.growing}>
+              <AppText variant="title">{t('list.title')}</AppText>
+              <AppText variant="caption" tone="gradientSecondary">
+                {licenseCount > 0 ? summary : t('list.tagline')}
+              </AppText>
+            </View>
+            <DestinationButtons variant="onGradient" />
+          </Animated.View>
+          {licenseCount > 0 && <ListSearchField variant="surface" />}
+        </TextScaleLimit>
       </GradientHeader>
     </Animated.View>
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AddButton } from '../../components/AddButton/AddButton';
 import { AppText } from '../../components/AppText/AppText';
+import { TextScaleLimit } from '../../components/AppText/TextScaleLimit';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLayout } from '../../styles/layout';
 import { useTheme } from '../../styles/ThemeContext';
@@ -19,27 +20,26 @@ export const ColumnHeader = memo(function ColumnHeader() {
   const marginTop = Math.max(useSafeAreaInsets().top, useTheme().spacing.md);
 
   return (
-    <View style={[styles.columnHeader, { marginTop }]}>
-      {!hasSidebar && (
+    <TextScaleLimit>
+      <View style={[styles.columnHeader, { marginTop }]}>
+        {!hasSidebar && (
+          <View style={styles.titleRow}>
+            <AppText variant="heading" style={styles.growing}>
+              {t('list.title')}
+            </AppText>
+            <DestinationButtons variant="chip" />
+          </View>
+        )}
         <View style={styles.titleRow}>
-          <AppText
-            variant="heading"
-            maxFontSizeMultiplier={1.3}
-            style={styles.growing}>
-            {t('list.title')}
-          </AppText>
-          <DestinationButtons variant="chip" />
+          <View style={styles.growing}>
+            <ListSearchField variant="chip" />
+          </View>
+          <AddButton
+            label={t('list.addLicense')}
+            onPress={() => openRoute('Editor')}
+          />
         </View>
-      )}
-      <View style={styles.titleRow}>
-        <View style={styles.growing}>
-          <ListSearchField variant="chip" />
-        </View>
-        <AddButton
-          label={t('list.addLicense')}
-          onPress={() => openRoute('Editor')}
-        />
       </View>
-    </View>
+    </TextScaleLimit>
   );
 });

@@ -30,6 +30,7 @@ import { ListHeader } from './ListHeader';
 import { ListPlaceholder } from './ListPlaceholder';
 import { useStyles } from './styles';
 import { useArrowKeys } from './useArrowKeys';
+import { useSelectionScroll } from './useSelectionScroll';
 
 const AnimatedFlashList = Animated.createAnimatedComponent(FlashList<License>);
 
@@ -57,6 +58,7 @@ export const LicenseList = memo(function LicenseList({
   const isLibraryEmpty = useAppSelector(selectIsLibraryEmpty);
   const listRef = useRef<FlashListRef<License>>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
+  const [isLoaded, setIsLoaded] = useState(false);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => {
     scrollOffset.set(event.contentOffset.y);
@@ -65,12 +67,12 @@ export const LicenseList = memo(function LicenseList({
   useArrowKeys({
     licenses,
     selectedLicenseId,
-    listRef,
     isEnabled: hasArrowKeys && !isBulkMode,
   });
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, scope]);
+  useSelectionScroll({ licenses, selectedLicenseId, listRef, isLoaded });
 
   const lastIndex = licenses.length - 1;
   const renderItem = useCallback<ListRenderItem<License>>(
@@ -111,6 +113,7 @@ export const LicenseList = memo(function LicenseList({
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
+        onLoad={() => setIsLoaded(true)}
         onScroll={handleScroll}
       />
       {isBulkMode && <BulkBar />}

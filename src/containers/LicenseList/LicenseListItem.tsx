@@ -61,7 +61,10 @@ export const LicenseListItem = memo(function LicenseListItem({
   );
   const copyAnchor = useRef<View>(null);
 
-  const toggleLicense = () => dispatch(licenseToggled(license.id));
+  function toggleLicense() {
+    Keyboard.dismiss();
+    dispatch(licenseToggled(license.id));
+  }
 
   function openLicense() {
     Keyboard.dismiss();

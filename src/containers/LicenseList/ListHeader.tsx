@@ -2,7 +2,10 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsLibraryEmpty } from '../../store/selectors/library';
-import { selectIsListNarrowed } from '../../store/selectors/list';
+import {
+  selectIsListNarrowed,
+  selectVisibleLicenses,
+} from '../../store/selectors/list';
 import { useLayout } from '../../styles/layout';
 import { ConflictNotice } from '../ConflictNotice/ConflictNotice';
 import { IconOffer } from '../IconOffer/IconOffer';
@@ -24,6 +27,9 @@ export const ListHeader = memo(function ListHeader({
   const hasSidebar = useLayout() === 'sidebar';
   const isLibraryEmpty = useAppSelector(selectIsLibraryEmpty);
   const isListNarrowed = useAppSelector(selectIsListNarrowed);
+  const hasRows = useAppSelector(
+    state => selectVisibleLicenses(state).length > 0,
+  );
 
   return (
     <View style={{ paddingTop: topInset }}>
@@ -35,7 +41,7 @@ export const ListHeader = memo(function ListHeader({
         <>
           {!hasSidebar && <ScopeChips />}
           {!isListNarrowed && <RecentStrip />}
-          <ListToolbar />
+          {hasRows && <ListToolbar />}
         </>
       )}
     </View>

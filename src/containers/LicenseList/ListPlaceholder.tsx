@@ -50,7 +50,7 @@ export function ListPlaceholder() {
   const isLibraryEmpty = useAppSelector(selectIsLibraryEmpty);
 
   return (
-    <View style={styles.placeholder}>
+    <View style={[styles.placeholder, isLibraryEmpty && styles.emptyLibrary]}>
       {!isLibraryEmpty && <NoResults />}
       {isLibraryEmpty && isPhone && <EmptyLibrary />}
       {isLibraryEmpty && !isPhone && (

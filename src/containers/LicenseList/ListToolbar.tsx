@@ -13,6 +13,7 @@ import { useUpdateSetting } from '../../hooks/useUpdateSetting';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsBulkMode } from '../../store/selectors/list';
 import { checkedIdsChanged } from '../../store/slices/listSlice';
+import { useIsTextLarge } from '../../styles/layout';
 import { useStyles } from './styles';
 import { useListTitle } from './useListTitle';
 
@@ -28,6 +29,7 @@ export function ListToolbar() {
     state => state.settings.viewMode === 'compact',
   );
   const isBulkMode = useAppSelector(selectIsBulkMode);
+  const isTextLarge = useIsTextLarge();
   const sortAnchor = useRef<View>(null);
 
   function handleSortPress() {
@@ -44,7 +46,10 @@ export function ListToolbar() {
 
   return (
     <View style={styles.toolbar}>
-      <AppText variant="section" numberOfLines={2} style={styles.toolbarTitle}>
+      <AppText
+        variant="section"
+        numberOfLines={2}
+        style={isTextLarge ? styles.fullWidth : styles.toolbarTitle}>
         {title}
       </AppText>
       <View style={styles.toolbarControls}>

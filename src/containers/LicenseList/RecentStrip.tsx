@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '../../components/AppText/AppText';
 import { LicenseIcon } from '../../components/LicenseIcon/LicenseIcon';
@@ -17,10 +18,16 @@ const RecentTile = memo(function RecentTile({ license }: { license: License }) {
   const styles = useStyles();
   const { openRoute } = useAppNavigation();
   const iconUri = useAssetUri(license.iconAssetId);
+
+  function openLicense() {
+    Keyboard.dismiss();
+    openRoute('Detail', { licenseId: license.id });
+  }
+
   return (
     <Touchable
       label={t('list.recentLicense', { name: license.name })}
-      onPress={() => openRoute('Detail', { licenseId: license.id })}
+      onPress={openLicense}
       style={styles.recentTile}>
       <LicenseIcon name={license.name} uri={iconUri} size={48} />
       <AppText

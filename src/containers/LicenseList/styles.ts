@@ -29,6 +29,7 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     paddingBottom: spacing.xs,
   },
   strip: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+  categoryChip: { maxWidth: 260 },
   recentTitle: { marginHorizontal: spacing.xl, marginVertical: spacing.sm },
   recentTile: {
     width: 72,
@@ -47,6 +48,7 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     paddingVertical: spacing.sm,
   },
   toolbarTitle: { flex: 1, minWidth: 110 },
+  fullWidth: { width: '100%' },
   toolbarControls: { flexDirection: 'row', alignItems: 'center' },
   selectControl: { marginLeft: spacing.xs },
   cardItem: {
@@ -75,7 +77,8 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     height: 1,
     backgroundColor: colors.separator,
   },
-  placeholder: { paddingHorizontal: spacing.xl, paddingTop: spacing.xxxl },
+  placeholder: { paddingHorizontal: spacing.xl },
+  emptyLibrary: { paddingTop: spacing.xxxl },
   centeredText: { textAlign: 'center' },
   bulkBar: {
     gap: spacing.xs,

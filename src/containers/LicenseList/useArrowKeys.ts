@@ -1,5 +1,3 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import type { RefObject } from 'react';
 import type { License } from '../../domain/license';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMenuCommand } from '../../hooks/useMenuCommand';
@@ -7,7 +5,6 @@ import { useMenuCommand } from '../../hooks/useMenuCommand';
 interface ArrowKeyOptions {
   licenses: readonly License[];
   selectedLicenseId: string | undefined;
-  listRef: RefObject<FlashListRef<License> | null>;
   isEnabled: boolean;
 }
 
@@ -15,7 +12,6 @@ interface ArrowKeyOptions {
 export function useArrowKeys({
   licenses,
   selectedLicenseId,
-  listRef,
   isEnabled,
 }: ArrowKeyOptions): void {
   const { openRoute } = useAppNavigation();
@@ -28,7 +24,6 @@ export function useArrowKeys({
     const license = licenses[index];
     if (license) {
       openRoute('Detail', { licenseId: license.id });
-      listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
     }
   }
 

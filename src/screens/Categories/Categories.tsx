@@ -14,10 +14,12 @@ import { SortableList } from '../../components/SortableList/SortableList';
 import { CategoryDialog } from '../../containers/CategoryDialog/CategoryDialog';
 import type { Category } from '../../domain/category';
 import { useActionRunner } from '../../hooks/useActionRunner';
+import { useMenuCommand } from '../../hooks/useMenuCommand';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCategories } from '../../store/selectors/library';
 import { reorderCategories } from '../../store/thunks/categories';
+import { useLayout } from '../../styles/layout';
 import { CategoryRow } from './CategoryRow';
 import { useStyles } from './styles';
 
@@ -28,6 +30,7 @@ export function Categories({ navigation }: ScreenProps<'Categories'>) {
   const runAction = useActionRunner();
   const { showDialog } = useOverlay();
   const categories = useAppSelector(selectCategories);
+  const hasSidebar = useLayout() === 'sidebar';
   // Holds a dropped row in its new position until the write has finished.
   const [pendingOrder, setPendingOrder] = useState<Category[] | null>(null);
 
@@ -42,9 +45,11 @@ export function Categories({ navigation }: ScreenProps<'Categories'>) {
     setPendingOrder(null);
   }
 
+  useMenuCommand('cancel', navigation.goBack, !hasSidebar);
+
   const headerProps = {
     title: t('shell.destinations.Categories'),
-    onBack: navigation.goBack,
+    onBack: hasSidebar ? undefined : navigation.goBack,
   };
 
   if (categories.length === 0) {

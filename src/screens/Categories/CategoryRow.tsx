@@ -49,6 +49,7 @@ export function CategoryRow({ category, dragHandle }: CategoryRowProps) {
     <Card hasSeparators style={styles.row}>
       <ListRow
         title={name}
+        titleLineCount={3}
         subtitle={t('list.licenseCount', { count })}
         isEmphasized
         leading={<ColorDot color={colorHex} size={22} />}

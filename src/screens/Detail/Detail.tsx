@@ -9,7 +9,6 @@ import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen/ScrollScreen';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { ConflictNotice } from '../../containers/ConflictNotice/ConflictNotice';
-import { FileRow } from '../../containers/FileRow/FileRow';
 import { toCalendarDate } from '../../domain/calendarDate';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -17,22 +16,25 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectLicense } from '../../store/selectors/library';
 import { recordLicenseAccess } from '../../store/thunks/licenses';
+import { AttachmentSection } from './AttachmentSection';
 import { CustomFieldSection } from './CustomFieldSection';
-import { DetailHeader } from './DetailHeader';
+import { DetailFrame } from './DetailFrame';
 import { KeySection } from './KeySection';
 import { PurchaseSection } from './PurchaseSection';
 import { RegistrationSection } from './RegistrationSection';
 import { RenewButton } from './RenewButton';
 import { StatusCards } from './StatusCards';
 import { useStyles } from './styles';
+import { useBackAction } from './useBackAction';
 
-export function Detail({ navigation, route }: ScreenProps<'Detail'>) {
+export function Detail({ route }: ScreenProps<'Detail'>) {
   const { licenseId } = route.params;
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { openRoute } = useAppNavigation();
+  const handleBack = useBackAction();
   const license = useAppSelector(state => selectLicense(state, licenseId));
 
   useEffect(() => {
@@ -41,7 +43,7 @@ export function Detail({ navigation, route }: ScreenProps<'Detail'>) {
 
   if (!license) {
     return (
-      <ScrollScreen header={<ScreenHeader onBack={navigation.goBack} />}>
+      <ScrollScreen header={<ScreenHeader onBack={handleBack} />}>
         <EmptyState
           icon={faTrash}
           tone="neutral"
@@ -60,8 +62,7 @@ export function Detail({ navigation, route }: ScreenProps<'Detail'>) {
   }
 
   return (
-    <ScrollScreen
-      header={<DetailHeader license={license} onBack={navigation.goBack} />}>
+    <DetailFrame license={license} onBack={handleBack}>
       <ConflictNotice licenseId={licenseId} />
       <StatusCards license={license} />
       <RenewButton license={license} />
@@ -69,29 +70,20 @@ export function Detail({ navigation, route }: ScreenProps<'Detail'>) {
       <RegistrationSection license={license} />
       <PurchaseSection license={license} />
       <CustomFieldSection fields={license.customFields} />
-      {license.attachments.length > 0 && (
-        <>
-          <SectionHeader title={t('fields.attachments')} />
-          <Card hasSeparators>
-            {license.attachments.map(file => (
-              <FileRow key={file.assetId} file={file} />
-            ))}
-          </Card>
-        </>
-      )}
-      {license.notes && (
+      <AttachmentSection license={license} />
+      {license.notes ? (
         <>
           <SectionHeader title={t('fields.notes')} />
           <Card>
             <AppText selectable>{license.notes}</AppText>
           </Card>
         </>
-      )}
+      ) : null}
       <AppText variant="caption" tone="secondary" style={styles.footnote}>
         {t('detail.addedOn', {
           date: formatDate(toCalendarDate(Date.parse(license.createdAt))),
         })}
       </AppText>
-    </ScrollScreen>
+    </DetailFrame>
   );
 }

@@ -21,9 +21,14 @@ export function KeySection({ license }: { license: License }) {
         {license.keys.length === 0 && (
           <ListRow
             title={t('detail.addKey')}
-            leading={<IconTile icon={faKey} color="mint" />}
+            leading={<IconTile icon={faKey} tone="neutral" size={38} />}
             hasChevron
-            onPress={() => pushRoute('Editor', { licenseId: license.id })}
+            onPress={() =>
+              pushRoute('Editor', {
+                licenseId: license.id,
+                shouldFocusKey: true,
+              })
+            }
           />
         )}
       </Card>

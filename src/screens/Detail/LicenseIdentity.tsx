@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
 import { LicenseIcon } from '../../components/LicenseIcon/LicenseIcon';
@@ -23,8 +22,6 @@ export function LicenseIdentity({ license, style }: LicenseIdentityProps) {
   const category = useAppSelector(state =>
     getLicenseCategory(license, selectCategoriesById(state)),
   );
-  // The header does not scroll, so long text is cut until it is pressed.
-  const [isExpanded, setIsExpanded] = useState(false);
   const isNameLong = license.name.length > LONG_NAME_LENGTH;
   const subtitle = [license.vendor, license.version]
     .filter(Boolean)
@@ -34,19 +31,14 @@ export function LicenseIdentity({ license, style }: LicenseIdentityProps) {
     <View style={[styles.identity, style]}>
       <LicenseIcon name={license.name} uri={iconUri} size={72} />
       <View style={styles.identityText}>
-        <AppText
-          variant={isNameLong ? 'section' : 'heading'}
-          numberOfLines={isExpanded ? undefined : 3}
-          maxFontSizeMultiplier={1.3}
-          onPress={isNameLong ? () => setIsExpanded(!isExpanded) : undefined}>
+        <AppText variant={isNameLong ? 'section' : 'heading'} selectable>
           {license.name}
         </AppText>
         {subtitle !== '' && (
           <AppText
             variant="control"
             tone="gradientSecondary"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.3}>
+            maxFontSizeMultiplier={1.5}>
             {subtitle}
           </AppText>
         )}
@@ -57,6 +49,7 @@ export function LicenseIdentity({ license, style }: LicenseIdentityProps) {
               dotColor={category.colorHex}
               variant="onGradient"
               size="small"
+              isTruncated
             />
           </View>
         )}

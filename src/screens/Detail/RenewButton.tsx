@@ -1,5 +1,7 @@
 import { faArrowsRotate } from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { useOverlay } from '../../components/Overlay/OverlayContext';
 import type { License } from '../../domain/license';
@@ -23,6 +25,7 @@ export function RenewButton({ license }: { license: License }) {
   const runAction = useActionRunner();
   const { showMenu, showToast } = useOverlay();
   const today = useAppSelector(selectToday);
+  const anchor = useRef<View>(null);
 
   if (!isRenewable(license) || license.autoRenews) {
     return null;
@@ -59,6 +62,7 @@ export function RenewButton({ license }: { license: License }) {
     });
     showMenu({
       title: t('detail.renew.question'),
+      anchor,
       items: [
         buildItem(
           t('detail.renew.fromOldDate', {
@@ -75,11 +79,13 @@ export function RenewButton({ license }: { license: License }) {
   }
 
   return (
-    <Button
-      label={t('detail.renew.action')}
-      icon={faArrowsRotate}
-      variant="secondary"
-      onPress={() => handleRenew(license)}
-    />
+    <View ref={anchor} collapsable={false}>
+      <Button
+        label={t('detail.renew.action')}
+        icon={faArrowsRotate}
+        variant="secondary"
+        onPress={() => handleRenew(license)}
+      />
+    </View>
   );
 }

@@ -3,6 +3,7 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText/AppText';
 import { Card } from '../../components/Card/Card';
+import { DropZone } from '../../components/DropZone/DropZone';
 import { Icon } from '../../components/Icon/Icon';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { Touchable } from '../../components/Touchable/Touchable';
@@ -10,11 +11,10 @@ import type { FileReference } from '../../domain/fileReference';
 import type { LicenseForm } from '../../domain/licenseForm';
 import { MAX_FILE_BYTES } from '../../domain/limits';
 import { stageFile } from '../../files/stageFile';
+import { useFileStaging } from '../../hooks/useFileStaging';
 import { useFormatters } from '../../i18n/useFormatters';
-import { DropZone } from './DropZone';
 import { FileEntry } from './FileEntry';
 import { useStyles } from './styles';
-import { useFileStaging } from './useFileStaging';
 
 export function AttachmentsSection() {
   const styles = useStyles();
@@ -24,8 +24,8 @@ export function AttachmentsSection() {
   const { field } = useController({ control, name: 'attachments' });
   const { addFiles, pickFiles } = useFileStaging(
     stageFile,
-    file => field.onChange([...getValues('attachments'), file]),
     { contentType: 'any', allowsMultiple: true },
+    file => field.onChange([...getValues('attachments'), file]),
   );
 
   function replaceFile(fileIndex: number, newFile: FileReference | null) {

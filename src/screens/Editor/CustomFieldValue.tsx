@@ -1,10 +1,10 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../components/DateField/DateField';
+import { DropZone } from '../../components/DropZone/DropZone';
 import type { CustomFieldType } from '../../domain/customField';
 import type { LicenseForm } from '../../domain/licenseForm';
 import { AddFileButton } from './AddFileButton';
-import { DropZone } from './DropZone';
 import { FileEntry } from './FileEntry';
 import { FormTextField, urlInputProps } from './FormTextField';
 import { useFileField } from './useFileField';

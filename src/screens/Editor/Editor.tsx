@@ -3,9 +3,11 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, View } from 'react-native';
 import { Banner } from '../../components/Banner/Banner';
+import { RevealViewContext } from '../../components/FieldFrame/ExpandedArea';
 import { Pill } from '../../components/Pill/Pill';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen/ScrollScreen';
+import { StagingCountContext } from '../../hooks/useFileStaging';
 import { useMenuCommand } from '../../hooks/useMenuCommand';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTheme } from '../../styles/ThemeContext';
@@ -20,9 +22,9 @@ import { useStyles } from './styles';
 import { UpdatesSection } from './UpdatesSection';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { InvalidViewsContext, useErrorScroll } from './useErrorScroll';
-import { StagingCountContext } from './useFileStaging';
 import { useLicenseForm } from './useLicenseForm';
 import { useLicenseSave } from './useLicenseSave';
+import { useRevealView } from './useRevealView';
 
 export function Editor({ navigation, route }: ScreenProps<'Editor'>) {
   const styles = useStyles();
@@ -30,8 +32,10 @@ export function Editor({ navigation, route }: ScreenProps<'Editor'>) {
   const { colors } = useTheme();
   const { form, baseline, isNew } = useLicenseForm(route.params?.licenseId);
   const { isDirty, isSubmitting, submitCount } = form.formState;
-  const { isSaved, saveError, saveEdit } = useLicenseSave(baseline);
+  const { isSaved, saveError, saveEdit } = useLicenseSave(baseline, isNew);
   const { invalidViews, scrollRef, contentRef } = useErrorScroll(submitCount);
+  const revealView = useRevealView(scrollRef, contentRef);
+  const shouldFocusKey = route.params?.shouldFocusKey;
   const [stagingCount, addToStagingCount] = useReducer(
     (count: number, increment: number) => count + increment,
     0,
@@ -47,6 +51,12 @@ export function Editor({ navigation, route }: ScreenProps<'Editor'>) {
   useMenuCommand('save', handleSave, canSave);
   useMenuCommand('cancel', navigation.goBack);
   useDiscardConfirmation((isDirty || isStaging) && !isSaved);
+
+  useEffect(() => {
+    if (shouldFocusKey) {
+      form.setFocus('keys.0.keyValue');
+    }
+  }, [form, shouldFocusKey]);
 
   // Navigating in an effect lets the discard confirmation turn off first.
   useEffect(() => {
@@ -86,22 +96,24 @@ export function Editor({ navigation, route }: ScreenProps<'Editor'>) {
     <FormProvider {...form}>
       <InvalidViewsContext value={invalidViews}>
         <StagingCountContext value={addToStagingCount}>
-          <ScrollScreen
-            hasSortableList
-            header={header}
-            scrollRef={scrollRef}
-            contentRef={contentRef}
-            // An entry must keep its index until its file has been copied.
-            contentStyle={[styles.content, isStaging && styles.inert]}>
-            <ProductSection shouldFocusName={isNew} />
-            <KeysSection />
-            <UpdatesSection />
-            <PurchaseSection />
-            <RegistrationSection />
-            <CustomFieldsSection />
-            <AttachmentsSection />
-            <NotesSection />
-          </ScrollScreen>
+          <RevealViewContext value={revealView}>
+            <ScrollScreen
+              hasSortableList
+              header={header}
+              scrollRef={scrollRef}
+              contentRef={contentRef}
+              // An entry must keep its index until its file has been copied.
+              contentStyle={[styles.content, isStaging && styles.inert]}>
+              <ProductSection shouldFocusName={isNew} />
+              <KeysSection />
+              <UpdatesSection />
+              <PurchaseSection />
+              <RegistrationSection />
+              <CustomFieldsSection />
+              <AttachmentsSection />
+              <NotesSection />
+            </ScrollScreen>
+          </RevealViewContext>
         </StagingCountContext>
       </InvalidViewsContext>
     </FormProvider>

@@ -6,6 +6,7 @@ import { useRef } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DropZone } from '../../components/DropZone/DropZone';
 import { Icon } from '../../components/Icon/Icon';
 import { IconTile } from '../../components/IconTile/IconTile';
 import { LicenseIcon } from '../../components/LicenseIcon/LicenseIcon';
@@ -14,9 +15,8 @@ import { Touchable } from '../../components/Touchable/Touchable';
 import type { LicenseForm } from '../../domain/licenseForm';
 import { stageIconFile } from '../../files/stageFile';
 import { useAssetUri } from '../../hooks/useAssetUri';
-import { DropZone } from './DropZone';
+import { useFileStaging } from '../../hooks/useFileStaging';
 import { useStyles } from './styles';
-import { useFileStaging } from './useFileStaging';
 
 const ICON_SIZE = 70;
 
@@ -33,8 +33,8 @@ export function IconField() {
   const hasIcon = field.value !== null;
   const { addFiles, pickFiles } = useFileStaging(
     stageIconFile,
-    field.onChange,
     { contentType: 'image', allowsMultiple: false },
+    field.onChange,
   );
 
   function showIconMenu() {

@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { getColumnStyle } from '../../styles/getColumnStyle';
 
@@ -90,18 +89,5 @@ export const useStyles = createThemedStyles(
       borderRadius: radii.control,
     },
     centeredText: { textAlign: 'center' },
-    dropHighlight: {
-      ...StyleSheet.absoluteFill,
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: spacing.xs,
-      borderWidth: 2,
-      borderStyle: 'dashed',
-      borderColor: tones.info.text,
-      borderRadius: radii.card,
-      backgroundColor: tones.info.fill,
-      opacity: 0.94,
-      pointerEvents: 'none',
-    },
   }),
 );

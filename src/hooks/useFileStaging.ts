@@ -1,12 +1,12 @@
 import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOverlay } from '../../components/Overlay/OverlayContext';
-import { getErrorCode } from '../../domain/errors';
-import { MAX_FILE_BYTES } from '../../domain/limits';
-import { useFormatters } from '../../i18n/useFormatters';
-import type { ExternalFile, PickOptions } from '../../services/FilePicker';
-import type { Services } from '../../services/Services';
-import { useServices } from '../../services/ServicesContext';
+import { useOverlay } from '../components/Overlay/OverlayContext';
+import { getErrorCode } from '../domain/errors';
+import { MAX_FILE_BYTES } from '../domain/limits';
+import { useFormatters } from '../i18n/useFormatters';
+import type { ExternalFile, PickOptions } from '../services/FilePicker';
+import type { Services } from '../services/Services';
+import { useServices } from '../services/ServicesContext';
 
 const ERROR_CODES = [
   'unsupportedFileType',
@@ -14,7 +14,7 @@ const ERROR_CODES = [
   'diskFull',
 ] as const;
 
-/** Adds to the number of staging operations that the editor waits for. */
+/** Adds to the number of staging operations that a screen waits for. */
 export const StagingCountContext = createContext<
   ((increment: number) => void) | null
 >(null);
@@ -25,8 +25,8 @@ export const StagingCountContext = createContext<
  */
 export function useFileStaging<Result>(
   stageItem: (services: Services, file: ExternalFile) => Promise<Result>,
-  onStage: (result: Result) => void,
   options: PickOptions,
+  onStage?: (result: Result) => void,
 ) {
   const { t } = useTranslation();
   const services = useServices();
