@@ -70,10 +70,9 @@ export async function writeLocalChanges(
     records.push({
       type: change.type,
       id: change.id,
-      updatedAt: Math.max(
-        change.updatedAt ?? nowMs,
-        previous ? previous.updatedAt + 1 : 0,
-      ),
+      updatedAt:
+        change.updatedAt ??
+        Math.max(nowMs, previous ? previous.updatedAt + 1 : 0),
       versionId: createUuid(),
       ancestorVersionIds: previous
         ? limitAncestors(change.type, [

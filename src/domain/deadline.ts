@@ -23,6 +23,9 @@ export interface Deadline {
 
 type DateLister<Item> = (item: Item) => readonly CalendarDate[];
 
+/** A renewal after the year 9999 is longer, and is no calendar date. */
+const CALENDAR_DATE_LENGTH = 10;
+
 /** Covers at least a year, since the app may stay closed for months. */
 const LISTED_RENEWAL_COUNTS = { monthly: 12, yearly: 3 };
 
@@ -47,9 +50,9 @@ export function createRenewalLister(
           ...advanceExpiry(subscription, elapsedCount),
         });
       }
-      return range(LISTED_RENEWAL_COUNTS[subscription.billingPeriod]).map(
-        periodCount => getRenewalDate(subscription, periodCount),
-      );
+      return range(LISTED_RENEWAL_COUNTS[subscription.billingPeriod])
+        .map(periodCount => getRenewalDate(subscription, periodCount))
+        .filter(date => date.length === CALENDAR_DATE_LENGTH);
     },
     {
       getCacheKey: ({ billingPeriod, expiryDate, renewalAnchorDay }) =>

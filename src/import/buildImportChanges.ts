@@ -20,8 +20,8 @@ export function buildImportChanges(
    * the cloud. A revived one gets the current time, to beat its tombstone.
    */
   function getUpdatedAt(key: RecordKey, updatedAt: number | undefined) {
-    const isRestored =
-      data.kind === 'backup' && findRecord(key)?.payload !== null;
+    const keepsId = data.kind === 'backup' || key.type === 'category';
+    const isRestored = keepsId && findRecord(key)?.payload !== null;
     return isRestored ? updatedAt : undefined;
   }
 

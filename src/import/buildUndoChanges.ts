@@ -17,6 +17,17 @@ export async function buildUndoChanges(
   const findRecord = await findRecords(transaction, importChanges);
   const isUnchanged = (change: LocalChange) =>
     findRecord(change)?.payload === JSON.stringify(change.payload);
+  // An added license gains an ancestor when sync merges the cloud's own version.
+  const isMerged = (change: LocalChange) =>
+    !previousLibrary.findRecord(change) &&
+    Boolean(findRecord(change)?.ancestorVersionIds.length);
+  // An unsent record keeps the backup's time, so that the cloud's version wins.
+  const buildTombstone = (change: LocalChange): LocalChange => ({
+    type: change.type,
+    id: change.id,
+    payload: null,
+    updatedAt: findRecord(change)?.changeTag ? undefined : change.updatedAt,
+  });
   const previousLicenses = new Map(
     previousLibrary.licenses.map(license => [license.id, license]),
   );
@@ -29,13 +40,13 @@ export async function buildUndoChanges(
   for (const change of importChanges.filter(({ type }) => type === 'license')) {
     const { id } = change;
     const payload = previousLicenses.get(id) ?? null;
-    if (!isUnchanged(change)) {
+    if (!isUnchanged(change) || isMerged(change)) {
       keptLicenseCount += Number(remainingLicenses.has(id));
     } else if (payload) {
       changes.push({ type: 'license', id, payload });
       remainingLicenses.set(id, payload);
     } else {
-      changes.push({ type: 'license', id, payload: null });
+      changes.push(buildTombstone(change));
       remainingLicenses.delete(id);
     }
   }
@@ -50,7 +61,7 @@ export async function buildUndoChanges(
       isUnchanged(change) &&
       !usedCategoryIds.has(id)
     ) {
-      changes.push({ type, id, payload: null });
+      changes.push(buildTombstone(change));
     }
   }
   return { changes, keptLicenseCount };

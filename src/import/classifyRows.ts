@@ -12,7 +12,7 @@ import type { ImportData, LicenseRow } from './importData';
 export interface LibrarySnapshot {
   licenses: readonly License[];
   categories: readonly Category[];
-  /** Knows only the records of a backup, tombstones included. */
+  /** Knows the file's categories and a backup's records, tombstones included. */
   findRecord: (key: RecordKey) => StoredRecord | undefined;
 }
 
@@ -34,9 +34,11 @@ export async function loadLibrarySnapshot(
   transaction: Transaction,
   { kind, rows, categories }: ImportData,
 ): Promise<LibrarySnapshot> {
-  const keys: RecordKey[] = [];
+  const keys = categories.map<RecordKey>(({ id }) => ({
+    type: 'category',
+    id,
+  }));
   if (kind === 'backup') {
-    categories.forEach(({ id }) => keys.push({ type: 'category', id }));
     rows.forEach(({ license: { id } }) =>
       keys.push({ type: 'license', id }, { type: 'licenseAccess', id }),
     );

@@ -1,4 +1,7 @@
-import { insertLocalAssets } from '../database/assetRepository';
+import {
+  findReferencedAssetIds,
+  insertLocalAssets,
+} from '../database/assetRepository';
 import {
   writeLocalChanges,
   type LocalChange,
@@ -6,6 +9,7 @@ import {
 import { CodedError } from '../domain/errors';
 import { getAssetPath, getRelativeAssetPath } from '../files/assetPaths';
 import type { Transaction } from '../services/Database';
+import { catchAndLog } from '../services/logFailure';
 import { buildImportChanges } from './buildImportChanges';
 import {
   classifyRows,
@@ -64,9 +68,28 @@ async function writeRecords(
   return { rows, changes, previousLibrary };
 }
 
+/** Keeps a file that the library refers to, since sync may count on it by now. */
+async function deleteCopiedFiles(
+  { database, fileStore, logger }: ImportServices,
+  assetIds: readonly string[],
+): Promise<void> {
+  const referencedIds = await catchAndLog(
+    logger,
+    'findReferencedAssetIds',
+    database.runTransaction(findReferencedAssetIds),
+  );
+  for (const assetId of assetIds.filter(id => !referencedIds?.has(id))) {
+    await catchAndLog(
+      logger,
+      'deleteCopiedFile',
+      fileStore.deletePath(getAssetPath(fileStore, assetId)),
+    );
+  }
+}
+
 /**
  * Copies the files in, then writes every record in one transaction. A failure
- * or a cancellation leaves the library and its files as they were.
+ * or a cancellation leaves the library as it was.
  */
 export async function commitImport(
   review: Review,
@@ -117,9 +140,7 @@ export async function commitImport(
       return { ...result, fileCount: assetIds.length };
     });
   } catch (error) {
-    for (const assetId of assetIds) {
-      await fileStore.deletePath(getAssetPath(fileStore, assetId));
-    }
+    await deleteCopiedFiles(services, assetIds);
     throw error;
   }
 }

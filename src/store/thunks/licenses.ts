@@ -59,11 +59,14 @@ export function replaceExpiry(
   expected: RenewalFields,
   { expiryDate, renewalAnchorDay }: RenewalFields,
 ): AppThunk<Promise<void>> {
-  return updateLicenses([licenseId], license =>
-    license.expiryDate === expected.expiryDate
-      ? { expiryDate, renewalAnchorDay }
-      : {},
-  );
+  return updateLicenses([licenseId], license => {
+    if (license.expiryDate !== expected.expiryDate) {
+      return {};
+    }
+    const fields = { expiryDate, renewalAnchorDay };
+    assertValidLicense({ ...license, ...fields });
+    return fields;
+  });
 }
 
 /** A failure is only logged: it must not keep the user from reading a key. */
