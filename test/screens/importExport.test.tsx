@@ -6,11 +6,13 @@ import {
 } from '@testing-library/react-native';
 import { CodedError } from '../../src/domain/errors';
 import { buildKey, buildLicense, readLibrary } from '../support/builders';
-import { renderApp } from '../support/renderApp';
+import { renderUnlockedApp } from '../support/lockFixtures';
+import { flushPromises, renderApp } from '../support/renderApp';
 import {
   openDestination,
   pressButton,
   pressMenuItem,
+  sendMenuCommand,
 } from '../support/screenActions';
 import { pickImportFile } from '../support/transfer';
 
@@ -168,6 +170,27 @@ describe('export', () => {
 
     await pressButton(user, /^CSV,/);
     await pressButton(user, 'Cancel');
+
+    expect(services.fileShare.sentFiles).toEqual([]);
+  });
+
+  it('sends nothing when the app locks before the file is written', async () => {
+    const { services, user } = await renderUnlockedApp({
+      licenses: [buildLicense()],
+    });
+    let finishWrite;
+    const { writeText } = services.fileStore;
+    services.fileStore.writeText = async (path, text) => {
+      await new Promise(resolve => (finishWrite = resolve));
+      await writeText(path, text);
+    };
+    await openDestination(user, 'Import & export');
+    await pressButton(user, /^JSON,/);
+    await pressButton(user, 'Export');
+
+    await sendMenuCommand(services, 'lock');
+    finishWrite();
+    await flushPromises();
 
     expect(services.fileShare.sentFiles).toEqual([]);
   });

@@ -59,6 +59,8 @@ async function openRecentlyDeleted(page: Page) {
     .getByRole('dialog')
     .getByRole('button', { name: 'Delete' })
     .click();
+  // Selecting scrolls a list of large text, which collapses its header.
+  await page.mouse.wheel(0, -2000);
   await openDestination(page, 'Recently deleted');
 }
 

@@ -65,13 +65,15 @@ export function PasswordCheck({
 
   function renderProblem() {
     if (isKeychainUnreadable) {
-      const action = { label: t('common.retry'), onPress: handleRetry };
       return (
-        <Banner
-          tone="danger"
-          message={t('lock.keychainError')}
-          action={action}
-        />
+        <>
+          <Banner tone="danger" message={t('lock.keychainError')} />
+          <Button
+            variant="secondary"
+            label={t('common.retry')}
+            onPress={handleRetry}
+          />
+        </>
       );
     }
     if (isLockedOut) {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
 import { Touchable } from '../../components/Touchable/Touchable';
+import { useIsTextLarge } from '../../styles/layout';
 import { useStyles } from './styles';
 
 interface AmountRowProps {
@@ -21,13 +22,14 @@ export function AmountRow({
   onPress,
 }: AmountRowProps) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const label = [name, caption, amount].filter(Boolean).join(', ');
   const style = [styles.row, styles.paddedRow];
   const content = (
     <>
       {leading}
-      <View style={styles.rowTitles}>
-        <View style={styles.rowName}>
+      <View style={isTextLarge ? styles.stackedTitles : styles.rowTitles}>
+        <View style={!isTextLarge && styles.rowName}>
           <AppText variant="rowTitle" numberOfLines={2}>
             {name}
           </AppText>
@@ -35,7 +37,11 @@ export function AmountRow({
             {caption}
           </AppText>
         </View>
-        {amount ? <AppText style={styles.amount}>{amount}</AppText> : null}
+        {amount ? (
+          <AppText style={[styles.amount, !isTextLarge && styles.trailing]}>
+            {amount}
+          </AppText>
+        ) : null}
       </View>
     </>
   );

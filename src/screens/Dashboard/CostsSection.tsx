@@ -14,9 +14,11 @@ import { useStyles } from './styles';
 
 interface CostsSectionProps {
   total: CurrencyTotal;
+  /** For a header that is too narrow to say what the yearly cost counts. */
+  hasYearlyCost?: boolean;
 }
 
-export function CostsSection({ total }: CostsSectionProps) {
+export function CostsSection({ total, hasYearlyCost }: CostsSectionProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
@@ -46,7 +48,7 @@ export function CostsSection({ total }: CostsSectionProps) {
           amount={formatMoney(subscriptions.amount, currency)}
         />
       </Card>
-      {subscriptions.licenseCount > 0 && (
+      {hasYearlyCost && subscriptions.licenseCount > 0 && (
         <Card hasSeparators>
           <AmountRow
             name={t('dashboard.costs.yearly')}

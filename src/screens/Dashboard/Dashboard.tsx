@@ -23,13 +23,13 @@ export function Dashboard({ navigation }: ScreenProps<'Dashboard'>) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { spacing } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width: windowWidth } = useWindowDimensions();
   const paddingBottom = spacing.xxl + useSafeAreaInsets().bottom;
   const handleBack = useLayout() === 'sidebar' ? undefined : navigation.goBack;
   const isEmpty = useAppSelector(state => selectLicenses(state).length === 0);
   const totals = useAppSelector(selectCurrencyTotals);
   const [currency, setCurrency] = useState<Currency>();
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(windowWidth);
   const [isScrolled, setIsScrolled] = useState(false);
 
   if (isEmpty) {

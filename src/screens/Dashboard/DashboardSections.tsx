@@ -20,17 +20,34 @@ export function DashboardSections({
   if (!total) {
     return <UpcomingSection />;
   }
-  const columnStyle = [styles.column, hasTwoColumns && styles.halfWidth];
-  return (
-    <View style={hasTwoColumns ? styles.columns : styles.column}>
-      <View style={columnStyle}>
+  if (!hasTwoColumns) {
+    return (
+      <>
         <CategorySection total={total} />
         <UpcomingSection />
-      </View>
-      <View style={columnStyle}>
-        <CostsSection total={total} />
+        <CostsSection total={total} hasYearlyCost />
         <ForecastSection total={total} />
+      </>
+    );
+  }
+  return (
+    <>
+      <View style={styles.columns}>
+        <View style={styles.column}>
+          <CategorySection total={total} />
+        </View>
+        <View style={styles.column}>
+          <CostsSection total={total} />
+        </View>
       </View>
-    </View>
+      <View style={styles.columns}>
+        <View style={styles.column}>
+          <UpcomingSection />
+        </View>
+        <View style={styles.column}>
+          <ForecastSection total={total} />
+        </View>
+      </View>
+    </>
   );
 }

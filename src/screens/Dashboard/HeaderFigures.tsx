@@ -20,11 +20,7 @@ function Figure({ label, amount, basis }: FigureProps) {
       <AppText variant="control" tone="gradientSecondary">
         {label}
       </AppText>
-      <AppText
-        variant="figure"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}>
+      <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
         {amount}
       </AppText>
       <AppText variant="caption" tone="gradientSecondary">
@@ -61,8 +57,8 @@ export function HeaderFigures({ total, hasTwoColumns }: HeaderFiguresProps) {
   if (hasTwoColumns) {
     return (
       <View style={styles.columns}>
-        <View style={styles.halfWidth}>{totalFigure}</View>
-        <View style={styles.halfWidth}>
+        <View style={styles.column}>{totalFigure}</View>
+        <View style={styles.column}>
           <Figure
             label={t('dashboard.costs.yearly')}
             amount={yearlyAmount}

@@ -18,7 +18,7 @@ export function LegendRow({ name, amount, color }: LegendRowProps) {
       <AppText variant="caption" numberOfLines={2} style={styles.shrinking}>
         {name}
       </AppText>
-      <AppText variant="label" style={styles.amount}>
+      <AppText variant="label" style={[styles.amount, styles.trailing]}>
         {amount}
       </AppText>
     </View>

@@ -13,6 +13,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppSelector } from '../../store/hooks';
 import { selectOutlookCounts } from '../../store/selectors/dashboard';
+import { useIsTextLarge } from '../../styles/layout';
 import { useStyles } from './styles';
 
 const cards = [
@@ -22,13 +23,14 @@ const cards = [
 
 export function OutlookCards() {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { openList } = useAppNavigation();
   const counts = useAppSelector(selectOutlookCounts);
 
   return (
-    <View style={styles.outlookRow}>
+    <View style={[styles.outlook, !isTextLarge && styles.columns]}>
       {cards.map(({ kind, icon }) => {
         const value = counts[kind];
         const title = t(`dashboard.outlook.${kind}`, { days: OUTLOOK_DAYS });
@@ -37,7 +39,7 @@ export function OutlookCards() {
             key={kind}
             label={t('dashboard.outlook.label', { title, value })}
             onPress={() => openList({ kind })}
-            style={styles.outlookTarget}>
+            style={[styles.outlookTarget, !isTextLarge && styles.column]}>
             <Card style={styles.outlookCard}>
               <View style={styles.row}>
                 <IconTile

@@ -28,12 +28,11 @@ export const useStyles = createThemedStyles(theme => {
       paddingTop: spacing.lg,
     },
     columns: { flexDirection: 'row', gap: spacing.md },
-    column: { gap: spacing.md },
-    halfWidth: { flex: 1 },
+    column: { flex: 1, gap: spacing.md },
     shrinking: { flexShrink: 1 },
 
-    outlookRow: { flexDirection: 'row', gap: spacing.md },
-    outlookTarget: { flex: 1, borderRadius: radii.card },
+    outlook: { gap: spacing.md },
+    outlookTarget: { borderRadius: radii.card },
     outlookCard: { flexGrow: 1, gap: spacing.xs, paddingVertical: spacing.md },
     outlookFigure: { flex: 1 },
 
@@ -45,6 +44,7 @@ export const useStyles = createThemedStyles(theme => {
       alignItems: 'center',
       columnGap: spacing.md,
     },
+    stackedTitles: { flex: 1, gap: spacing.xs },
     paddedRow: {
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.md,
@@ -52,8 +52,8 @@ export const useStyles = createThemedStyles(theme => {
     },
     // The amount wraps below the name when the name would get less than this.
     rowName: { flexGrow: 1, flexShrink: 1, flexBasis: 128, minWidth: 0 },
+    trailing: { marginLeft: 'auto' },
     amount: {
-      marginLeft: 'auto',
       fontFamily: fonts.semiBold,
       fontVariant: ['tabular-nums'],
     },

@@ -7,6 +7,7 @@ import {
   COLUMN_FIELDS,
   type ColumnTarget,
 } from '../../import/table/columnTargets';
+import { useIsTextLarge } from '../../styles/layout';
 import { useStyles } from './styles';
 
 const TARGETS = ['ignored', 'customField', ...COLUMN_FIELDS] as const;
@@ -47,10 +48,13 @@ export function ColumnItem({
   onChange,
 }: ColumnItemProps) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { t } = useTranslation();
   return (
     <View style={styles.column}>
-      <View accessible style={styles.columnSource}>
+      <View
+        accessible
+        style={[styles.columnSource, isTextLarge && styles.fullBasis]}>
         <AppText variant="rowTitle" numberOfLines={2}>
           {label}
         </AppText>

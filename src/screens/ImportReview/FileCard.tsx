@@ -8,6 +8,7 @@ import { ListRow } from '../../components/ListRow/ListRow';
 import { Pill } from '../../components/Pill/Pill';
 import type { ImportData } from '../../import/importData';
 import type { FormatId } from '../../import/readImportSource';
+import { useIsTextLarge } from '../../styles/layout';
 
 export interface FileDescription {
   fileName: string;
@@ -26,11 +27,14 @@ export function FileCard({
   onEditColumns,
 }: FileCardProps) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
+  const columnsLabel = t('transfer.columns.title');
   const textIcon = data.kind === 'json' ? faFileCode : faFileCsv;
   return (
     <Card hasSeparators>
       <ListRow
         title={fileName}
+        titleLineCount={2}
         subtitle={t('transfer.review.fileSummary', {
           format: t(`transfer.formats.${formatId}.name`),
           count: data.rows.length + data.failedRows.length,
@@ -44,11 +48,13 @@ export function FileCard({
           />
         }
         trailing={
-          onEditColumns && (
-            <Pill label={t('transfer.columns.title')} onPress={onEditColumns} />
-          )
+          onEditColumns &&
+          !isTextLarge && <Pill label={columnsLabel} onPress={onEditColumns} />
         }
       />
+      {onEditColumns && isTextLarge && (
+        <ListRow title={columnsLabel} hasChevron onPress={onEditColumns} />
+      )}
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText/AppText';
 import type { License } from '../../domain/license';
 import { describeLicense } from '../../i18n/describeLicense';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useIsTextLarge } from '../../styles/layout';
 import { useStyles } from './styles';
 
 const MAX_VALUE_LINE_COUNT = 8;
@@ -19,6 +20,7 @@ export function LicenseDetails({
   categoriesById,
 }: LicenseDetailsProps) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { t } = useTranslation();
   const formatters = useFormatters();
   const entries = describeLicense(license, { t, formatters, categoriesById });
@@ -28,17 +30,17 @@ export function LicenseDetails({
       {entries
         .filter(entry => entry.id !== 'name')
         .map(({ id, label, text, isKey }) => (
-          <View key={id} accessible style={styles.detail}>
+          <View key={id} accessible style={!isTextLarge && styles.detail}>
             <AppText
               variant="caption"
               tone="secondary"
-              style={styles.detailLabel}>
+              style={!isTextLarge && styles.detailLabel}>
               {label}
             </AppText>
             <AppText
               variant={isKey ? 'mono' : 'caption'}
               numberOfLines={MAX_VALUE_LINE_COUNT}
-              style={styles.detailValue}>
+              style={!isTextLarge && styles.detailValue}>
               {text}
             </AppText>
           </View>

@@ -24,6 +24,7 @@ export function NewCategories({ categories }: NewCategoriesProps) {
           <Pill
             key={category.id}
             size="small"
+            isTruncated
             label={category.name}
             dotColor={category.colorHex}
           />

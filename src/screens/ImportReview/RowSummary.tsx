@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText/AppText';
 import { Badge } from '../../components/Badge/Badge';
 import { Icon } from '../../components/Icon/Icon';
 import type { StatusTone } from '../../styles/colors';
+import { useIsTextLarge } from '../../styles/layout';
 import { useStyles } from './styles';
 
 interface RowSummaryProps {
@@ -24,6 +25,7 @@ export function RowSummary({
   isExpanded,
 }: RowSummaryProps) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.rowSummary}>
       <View style={styles.rowText}>
@@ -33,8 +35,13 @@ export function RowSummary({
         <AppText variant="caption" tone="secondary" numberOfLines={3}>
           {subtitle}
         </AppText>
+        {isTextLarge && (
+          <Badge label={badge} tone={tone} style={styles.stackedBadge} />
+        )}
       </View>
-      <Badge label={badge} tone={tone} style={styles.rowBadge} />
+      {!isTextLarge && (
+        <Badge label={badge} tone={tone} style={styles.rowBadge} />
+      )}
       {isExpanded !== undefined && (
         <Icon
           icon={isExpanded ? faChevronUp : faChevronDown}

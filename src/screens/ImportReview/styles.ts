@@ -43,6 +43,7 @@ export const useStyles = createThemedStyles(
     rowSummary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     rowText: { flex: 1 },
     rowBadge: { maxWidth: '40%' },
+    stackedBadge: { alignSelf: 'flex-start', marginTop: spacing.xs },
     warning: { flexDirection: 'row', gap: spacing.sm },
     warningIcon: { paddingTop: 3 },
     rowExtra: {
@@ -76,6 +77,7 @@ export const useStyles = createThemedStyles(
       paddingVertical: spacing.md,
     },
     columnSource: { flexGrow: 1, flexBasis: 110, minWidth: 0 },
+    fullBasis: { flexBasis: '100%' },
     columnTarget: { flexGrow: 1, flexBasis: 170, minWidth: 0 },
   }),
 );

@@ -29,8 +29,13 @@ export function Lock() {
   return (
     <View accessibilityViewIsModal style={styles.screen}>
       <Gradient colors={gradients.header} />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      {/* The short form moves above the keyboard, and the long one scrolls. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={!isHashMissing}
+        style={styles.fill}>
         <ScrollView
+          automaticallyAdjustKeyboardInsets={isHashMissing}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           style={{ marginTop: insets.top }}

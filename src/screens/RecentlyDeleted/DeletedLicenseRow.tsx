@@ -10,6 +10,7 @@ import type { DeletedLicense } from '../../database/historyRepository';
 import { useAssetUri } from '../../hooks/useAssetUri';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors/session';
+import { useIsTextLarge } from '../../styles/layout';
 
 interface DeletedLicenseRowProps {
   license: DeletedLicense;
@@ -25,6 +26,7 @@ export function DeletedLicenseRow({
   onPurge,
 }: DeletedLicenseRowProps) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const today = useAppSelector(selectToday);
   const iconUri = useAssetUri(iconAssetId);
 
@@ -43,7 +45,7 @@ export function DeletedLicenseRow({
       title={name}
       subtitle={describeRetention()}
       isEmphasized
-      leading={<LicenseIcon name={name} uri={iconUri} />}
+      leading={!isTextLarge && <LicenseIcon name={name} uri={iconUri} />}
       onPress={onPress}
       trailing={
         <>

@@ -1,5 +1,4 @@
 import { faArrowsRotate } from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
-import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons/faHourglassHalf';
 import { range } from 'es-toolkit/math';
 import { useMemo } from 'react';
@@ -7,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText/AppText';
 import { Card } from '../../components/Card/Card';
 import { IconTile } from '../../components/IconTile/IconTile';
-import { ListRow } from '../../components/ListRow/ListRow';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { NotificationBanner } from '../../containers/NotificationBanner/NotificationBanner';
 import { MAX_LEAD_DAYS, MIN_LEAD_DAYS } from '../../domain/settings';
 import { useAppSelector } from '../../store/hooks';
 import { OptionRow } from './OptionRow';
+import { PermissionRow } from './PermissionRow';
 import { useStyles } from './styles';
 import { useSetting } from './useSetting';
 
@@ -38,13 +37,7 @@ export function ReminderSettings() {
       <SectionHeader title={t('settings.reminders')} />
       <NotificationBanner />
       <Card hasSeparators>
-        {permissionStatus && permissionStatus !== 'denied' && (
-          <ListRow
-            leading={<IconTile icon={faBell} color="mint" />}
-            title={t('reminders.permission.title')}
-            value={t(`reminders.permission.${permissionStatus}`)}
-          />
-        )}
+        {permissionStatus && <PermissionRow status={permissionStatus} />}
         <OptionRow
           title={t('settings.expiryLead')}
           leading={<IconTile icon={faHourglassHalf} color="amber" />}
