@@ -65,7 +65,7 @@ export function createSqlJsDatabase({
         let hasWritten = false;
         const transaction: Transaction = {
           async execute(sql, parameters) {
-            hasWritten ||= !/^\s*(SELECT|PRAGMA user_version$)/.test(sql);
+            hasWritten ||= !/^\s*(SELECT|PRAGMA (?!user_version =))/.test(sql);
             return executeStatement(connection, sql, parameters);
           },
         };

@@ -4,7 +4,7 @@ import type { RecordType } from '../domain/records';
  * At most 39 KB of ids. A device that is further behind than this reports its
  * old version as a conflict, which is needless and loses nothing.
  */
-export const MAX_ANCESTOR_COUNT = 1000;
+const MAX_ANCESTOR_COUNT = 1000;
 
 /** Only licenses report conflicts, so other records need no ancestors. */
 export function limitAncestors(

@@ -2,7 +2,8 @@ import type { License } from '../domain/license';
 import type { Transaction } from '../services/Database';
 import { IN_JSON_ARRAY } from './batchStatements';
 import {
-  REVISION_RETENTION_MS,
+  EXPIRES_AT,
+  IS_UNREVIEWED_CONFLICT,
   type RevisionReason,
 } from './revisionRepository';
 
@@ -33,9 +34,6 @@ type RevisionRow = Omit<Revision, 'license' | 'isUnreviewedConflict'> & {
   payload: string;
   isUnreviewedConflict: number;
 };
-
-const IS_UNREVIEWED_CONFLICT = `(reason = 'conflict' AND reviewedAt IS NULL)`;
-const EXPIRES_AT = `(IIF(reason = 'conflict', reviewedAt, storedAt) + ${REVISION_RETENTION_MS})`;
 
 /** Takes the current time. Expired rows stay stored until the next launch. */
 const IS_RETAINED = `(${IS_UNREVIEWED_CONFLICT} OR ${EXPIRES_AT} > ?)`;

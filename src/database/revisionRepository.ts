@@ -4,7 +4,11 @@ import { executeForValues, IN_JSON_ARRAY, insertRows } from './batchStatements';
 
 export type RevisionReason = 'edit' | 'sync' | 'conflict' | 'delete';
 
-export const REVISION_RETENTION_MS = REVISION_RETENTION_DAYS * 86_400_000;
+const RETENTION_MS = REVISION_RETENTION_DAYS * 86_400_000;
+
+export const IS_UNREVIEWED_CONFLICT = `(reason = 'conflict' AND reviewedAt IS NULL)`;
+/** A conflict's retention starts at its review, so this is NULL before it. */
+export const EXPIRES_AT = `(IIF(reason = 'conflict', reviewedAt, storedAt) + ${RETENTION_MS})`;
 
 /** A version of a license that was replaced or deleted. */
 export interface NewRevision {
@@ -53,19 +57,17 @@ export function applyRemotePurges(
   return executeForValues(
     transaction,
     `DELETE FROM license_revisions WHERE licenseId ${IN_JSON_ARRAY}
-     AND NOT (reason = 'conflict' AND reviewedAt IS NULL)`,
+     AND NOT ${IS_UNREVIEWED_CONFLICT}`,
     licenseIds,
   );
 }
 
-/** A conflict's retention starts at its review, so an unseen one stays. */
 export async function deleteExpiredRevisions(
   transaction: Transaction,
   nowMs: number,
 ): Promise<void> {
   await transaction.execute(
-    `DELETE FROM license_revisions
-     WHERE IIF(reason = 'conflict', reviewedAt, storedAt) < ?`,
-    [nowMs - REVISION_RETENTION_MS],
+    `DELETE FROM license_revisions WHERE ${EXPIRES_AT} < ?`,
+    [nowMs],
   );
 }

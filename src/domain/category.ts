@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import { z } from 'zod';
 import { idSchema } from './id';
 import { isWithinLength, MAX_NAME_LENGTH } from './limits';
@@ -28,42 +29,38 @@ export const categorySchema = z.object({
 
 export type Category = z.infer<typeof categorySchema>;
 
-export function findCategoryByName(
+/** Suggests the unused colors first. `index` counts categories added together. */
+export function suggestCategoryColor(
   categories: readonly Category[],
-  name: string,
-): Category | undefined {
-  const lowerCaseName = name.toLowerCase();
-  return categories.find(
-    category => category.name.toLowerCase() === lowerCaseName,
-  );
-}
-
-/** Returns an unused color while there is one, then cycles through them. */
-export function suggestCategoryColor(categories: readonly Category[]): string {
-  const colors = Object.values(CATEGORY_COLORS);
+  index = 0,
+): string {
   const usedColors = new Set(categories.map(category => category.colorHex));
-  return (
-    colors.find(color => !usedColors.has(color)) ??
-    colors[categories.length % colors.length] ??
-    CATEGORY_COLORS.gray
+  const colors = partition(
+    Object.values(CATEGORY_COLORS),
+    color => !usedColors.has(color),
+  ).flat();
+  return colors[index % colors.length] ?? CATEGORY_COLORS.gray;
+}
+
+export function getNextSortIndex(categories: readonly Category[]): number {
+  return categories.reduce(
+    (next, { sortIndex }) => Math.max(next, sortIndex + 1),
+    0,
   );
 }
 
-/** Returns a category that sorts after all of `categories`. */
+/** Returns the `index`th of the categories to add after `categories`. */
 export function buildNextCategory(
   categories: readonly Category[],
   id: string,
   name: string,
+  index = 0,
 ): Category {
-  const lastSortIndex = categories.reduce(
-    (maximum, { sortIndex }) => Math.max(maximum, sortIndex),
-    -1,
-  );
   return {
     id,
     name,
-    colorHex: suggestCategoryColor(categories),
-    sortIndex: lastSortIndex + 1,
+    colorHex: suggestCategoryColor(categories, index),
+    sortIndex: getNextSortIndex(categories) + index,
   };
 }
 
@@ -74,5 +71,8 @@ export function findCategoryNameError(
   if (!categorySchema.shape.name.safeParse(name).success) {
     return name === '' ? 'nameRequired' : 'nameTooLong';
   }
-  return findCategoryByName(otherCategories, name) ? 'nameTaken' : null;
+  const isTaken = otherCategories.some(
+    category => category.name.toLowerCase() === name.toLowerCase(),
+  );
+  return isTaken ? 'nameTaken' : null;
 }

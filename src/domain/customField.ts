@@ -12,9 +12,9 @@ export const CUSTOM_FIELD_TYPES = [
 
 export type CustomFieldType = (typeof CUSTOM_FIELD_TYPES)[number];
 
-export const webUrlSchema = z
-  .string()
-  .regex(/^https?:\/\/[^\s/?#]\S*$/i, 'urlInvalid');
+export const WEB_URL_PATTERN = /^https?:\/\/[^\s/?#]\S*$/i;
+
+export const webUrlSchema = z.string().regex(WEB_URL_PATTERN, 'urlInvalid');
 
 const valueSchemas = {
   text: z.string(),

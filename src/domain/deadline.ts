@@ -11,7 +11,7 @@ import {
 } from './renewal';
 import { getUpdatesDeadline } from './status';
 
-export const DEADLINE_KINDS = ['expiry', 'updates'] as const;
+const DEADLINE_KINDS = ['expiry', 'updates'] as const;
 
 export type DeadlineKind = (typeof DEADLINE_KINDS)[number];
 

@@ -13,12 +13,7 @@ import {
   type License,
   type LicenseKey,
 } from './license';
-import {
-  hasValidPrecision,
-  normalizePrice,
-  PRICE_PATTERN,
-  type Currency,
-} from './money';
+import { normalizePrice, PRICE_PATTERN, type Currency } from './money';
 import { getCurrentExpiryDate } from './renewal';
 
 export const OPTIONAL_TEXT_FIELDS = [
@@ -88,8 +83,8 @@ function parsePrice(form: LicenseForm, decimalSeparator: string) {
     return null;
   }
   const price = parseDecimalInput(form.price, decimalSeparator);
-  return PRICE_PATTERN.test(price) && hasValidPrecision(price, form.currency)
-    ? normalizePrice(price, form.currency)
+  return PRICE_PATTERN.test(price)
+    ? (normalizePrice(price.replace(/^0+(?=\d)/, ''), form.currency) ?? price)
     : price;
 }
 

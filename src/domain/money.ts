@@ -1,5 +1,3 @@
-import Decimal from 'decimal.js';
-
 export const CURRENCIES = [
   'EUR',
   'USD',
@@ -32,7 +30,22 @@ export function hasValidPrecision(price: string, currency: Currency): boolean {
   return !/[1-9]/.test(fraction.slice(getFractionDigitCount(currency)));
 }
 
-/** Returns the stored form, such as `5.50`. `price` must have valid precision. */
-export function normalizePrice(price: string, currency: Currency): string {
-  return new Decimal(price).toFixed(getFractionDigitCount(currency));
+/** Returns the stored form, such as `5.50`, or null if `currency` has fewer fraction digits. */
+export function normalizePrice(
+  amount: string,
+  currency: Currency,
+): string | null {
+  const digitCount = getFractionDigitCount(currency);
+  const pointIndex = amount.indexOf('.');
+  if (pointIndex === -1) {
+    return digitCount === 0 ? amount : `${amount}.${'0'.repeat(digitCount)}`;
+  }
+  if (amount.length - pointIndex - 1 === digitCount) {
+    return amount;
+  }
+  if (!hasValidPrecision(amount, currency)) {
+    return null;
+  }
+  const length = digitCount === 0 ? pointIndex : pointIndex + 1 + digitCount;
+  return amount.slice(0, length).padEnd(length, '0');
 }

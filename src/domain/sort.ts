@@ -1,4 +1,5 @@
 import type { CalendarDate } from './calendarDate';
+import { groupLicensesByDate } from './deadline';
 import type { License } from './license';
 import { getCurrentExpiryDate } from './renewal';
 
@@ -19,18 +20,16 @@ function sortByDate(
   getDate: (license: License) => CalendarDate | null,
   direction: 'ascending' | 'descending',
 ): License[] {
-  const licensesByDate = new Map<CalendarDate | null, License[]>();
-  for (const license of licenses) {
+  const groups = groupLicensesByDate(licenses, license => {
     const date = getDate(license);
-    const group = licensesByDate.get(date) ?? [];
-    group.push(license);
-    licensesByDate.set(date, group);
-  }
-  const dates = [...licensesByDate.keys()].filter(date => date !== null).sort();
+    return date ? [date] : [];
+  });
   if (direction === 'descending') {
-    dates.reverse();
+    groups.reverse();
   }
-  return [...dates, null].flatMap(date => licensesByDate.get(date) ?? []);
+  return groups
+    .flatMap(group => group.licenses)
+    .concat(licenses.filter(license => getDate(license) === null));
 }
 
 /** The earliest expiry and the latest purchase come first. */

@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit/array';
+import Decimal from 'decimal.js';
 import fc from 'fast-check';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import {
@@ -13,7 +14,7 @@ import {
   storeTestFile,
 } from '../../test/support/transfer';
 import { licenseSchema, normalizeKeyValue } from '../domain/license';
-import { CURRENCIES, normalizePrice } from '../domain/money';
+import { CURRENCIES, getFractionDigitCount } from '../domain/money';
 import { importLicenses } from '../store/thunks/import';
 
 const RUN_OPTIONS = { seed: 4, numRuns: 40 };
@@ -63,7 +64,9 @@ function createLicenseArbitrary(text) {
   const money = fc
     .tuple(fc.nat(), fc.constantFrom(...CURRENCIES), fc.boolean())
     .map(([cents, currency, hasPrice]) => ({
-      price: hasPrice ? normalizePrice(`${cents}e-2`, currency) : null,
+      price: hasPrice
+        ? new Decimal(`${cents}e-2`).toFixed(getFractionDigitCount(currency))
+        : null,
       currency,
     }));
   const fields = fc.record({

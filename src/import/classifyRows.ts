@@ -8,6 +8,7 @@ import type { Category } from '../domain/category';
 import type { License } from '../domain/license';
 import type { Transaction } from '../services/Database';
 import type { ImportData, LicenseRow } from './importData';
+import { isPlaceholder } from './table/keywords';
 
 export interface LibrarySnapshot {
   licenses: readonly License[];
@@ -54,7 +55,8 @@ export async function loadLibrarySnapshot(
 function getFingerprint(license: License): string {
   const name = license.name.toLowerCase();
   const firstKey = license.keys[0];
-  return firstKey
+  // Separate purchases can share a key of `N/A`.
+  return firstKey && !isPlaceholder(firstKey.keyValue)
     ? `${name.length}:${name}${firstKey.keyValue}`
     : JSON.stringify([
         name,

@@ -1,20 +1,14 @@
-import { CATEGORY_COLORS, type Category } from '../domain/category';
+import {
+  buildNextCategory,
+  getNextSortIndex,
+  type Category,
+} from '../domain/category';
 import type { ImportedCategory, LicenseRow } from './importData';
 
 export interface ResolvedCategories {
   /** The library's category, for each imported id that matches one. */
   existingCategories: ReadonlyMap<string, Category>;
   newCategories: { payload: Category; updatedAt?: number }[];
-}
-
-/** Returns all colors, starting with those that no category has. */
-function listColors(categories: readonly Category[]): string[] {
-  const usedColors = new Set(categories.map(category => category.colorHex));
-  const colors = Object.values(CATEGORY_COLORS);
-  return [
-    ...colors.filter(color => !usedColors.has(color)),
-    ...colors.filter(color => usedColors.has(color)),
-  ];
 }
 
 /**
@@ -31,11 +25,7 @@ export function resolveCategories(
     libraryCategories.map(item => [item.name.toLowerCase(), item]),
   );
   const usedIds = new Set(importedRows.map(row => row.license.categoryId));
-  const colors = listColors(libraryCategories);
-  const firstSortIndex = libraryCategories.reduce(
-    (next, { sortIndex }) => Math.max(next, sortIndex + 1),
-    0,
-  );
+  const firstSortIndex = getNextSortIndex(libraryCategories);
 
   const existingCategories = new Map<string, Category>();
   const newCategories: ResolvedCategories['newCategories'] = [];
@@ -48,9 +38,9 @@ export function resolveCategories(
       const sortIndex = firstSortIndex + payload.sortIndex;
       newCategories.push({ payload: { ...payload, sortIndex }, updatedAt });
     } else if (usedIds.has(id)) {
-      const colorHex = colors[index % colors.length] ?? CATEGORY_COLORS.gray;
-      const sortIndex = firstSortIndex + index;
-      newCategories.push({ payload: { id, name, colorHex, sortIndex } });
+      newCategories.push({
+        payload: buildNextCategory(libraryCategories, id, name, index),
+      });
     }
   }
   return { existingCategories, newCategories };

@@ -1,4 +1,5 @@
-import { parsePrice, toStoredPrice } from './parsePrice';
+import { normalizePrice } from '../../domain/money';
+import { parsePrice } from './parsePrice';
 
 it.each([
   ['12.58', '12.58', null],
@@ -41,5 +42,5 @@ it.each([
   ['600.00', 'JPY', '600'],
   ['600.5', 'JPY', null],
 ])('stores %s %s as %s', (amount, currency, expected) => {
-  expect(toStoredPrice(amount, currency)).toBe(expected);
+  expect(normalizePrice(amount, currency)).toBe(expected);
 });

@@ -1,11 +1,5 @@
 import { memoize } from 'es-toolkit/function';
-import {
-  CURRENCIES,
-  getFractionDigitCount,
-  hasValidPrecision,
-  PRICE_PATTERN,
-  type Currency,
-} from '../../domain/money';
+import { CURRENCIES, PRICE_PATTERN, type Currency } from '../../domain/money';
 import { toHalfWidth } from './keywords';
 
 export const DECIMAL_SEPARATORS = ['point', 'comma'] as const;
@@ -67,26 +61,6 @@ function parseAmount(text: string, separator: DecimalSeparator): string | null {
   const integer = match[1]?.replace(/\D|^0+/g, '') || '0';
   const amount = match[2] ? `${integer}.${match[2]}` : integer;
   return PRICE_PATTERN.test(amount) ? amount : null;
-}
-
-/** Returns the stored form, or null if `currency` has fewer fraction digits. */
-export function toStoredPrice(
-  amount: string,
-  currency: Currency,
-): string | null {
-  const digitCount = getFractionDigitCount(currency);
-  const pointIndex = amount.indexOf('.');
-  if (pointIndex === -1) {
-    return digitCount === 0 ? amount : `${amount}.${'0'.repeat(digitCount)}`;
-  }
-  if (amount.length - pointIndex - 1 === digitCount) {
-    return amount;
-  }
-  if (!hasValidPrecision(amount, currency)) {
-    return null;
-  }
-  const length = digitCount === 0 ? pointIndex : pointIndex + 1 + digitCount;
-  return amount.slice(0, length).padEnd(length, '0');
 }
 
 export function parsePrice(cell: string): PriceReadings {

@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit/function';
-import { CURRENCIES, type Currency } from '../../domain/money';
+import { normalizePrice, CURRENCIES, type Currency } from '../../domain/money';
 import type { TableRow } from '../importSource';
 import { findColumnConvention } from './findColumnConvention';
 import { isPlaceholder } from './keywords';
@@ -7,7 +7,6 @@ import {
   DECIMAL_SEPARATORS,
   parseCurrency,
   parsePrice,
-  toStoredPrice,
   type PriceReadings,
 } from './parsePrice';
 import type { AskQuestion } from './questions';
@@ -133,7 +132,7 @@ export function createPriceReader(
     }
 
     const currency = chooseCurrency(currencies, cell);
-    const price = currency && toStoredPrice(amount, currency);
+    const price = currency && normalizePrice(amount, currency);
     if (price) {
       license.price = price;
       license.currency = currency;

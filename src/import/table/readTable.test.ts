@@ -209,3 +209,14 @@ it.each([
 
   expect(failedRows).toEqual([{ rowNumber: 2, reason }]);
 });
+
+it('reads a row that renews automatically and has no type as a subscription', async () => {
+  const { licenses } = await readContent(
+    'Name,Expiration,Auto Renews\nA,2027-03-01,yes',
+  );
+
+  expect(licenses[0]).toMatchObject({
+    licenseType: 'subscription',
+    autoRenews: true,
+  });
+});

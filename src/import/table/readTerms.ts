@@ -39,7 +39,10 @@ export function createTermsReader(
     const { license } = draft;
     const type = draft.parseCell('licenseType', parseBillingCell);
     const period = draft.parseCell('billingPeriod', parseBillingCell);
-    const billing = type ?? period ?? billingOfAllRows ?? 'oneTime';
+    const autoRenews = draft.parseCell('autoRenews', parseBooleanCell) ?? false;
+    const impliedBilling = autoRenews ? 'subscription' : 'oneTime';
+    const billing =
+      type ?? period ?? toBillingPeriod(billingOfAllRows) ?? impliedBilling;
     license.billingPeriod = toBillingPeriod(period) ?? toBillingPeriod(billing);
     if (billing !== 'oneTime') {
       license.licenseType = 'subscription';
@@ -51,7 +54,6 @@ export function createTermsReader(
       });
     }
 
-    const autoRenews = draft.parseCell('autoRenews', parseBooleanCell) ?? false;
     if (autoRenews && !license.expiryDate) {
       draft.keepCell('autoRenews', 'dateMissing');
     } else {

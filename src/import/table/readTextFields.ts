@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   CUSTOM_FIELD_TYPES,
   isValidCustomValue,
+  WEB_URL_PATTERN,
 } from '../../domain/customField';
 import { isWithinLength, MAX_KEY_LENGTH } from '../../domain/limits';
 import { KEY_FIELDS, KEY_LABEL_FIELDS } from './columnTargets';
@@ -14,7 +15,6 @@ const KEY_COLUMNS = zipWith(
   (field, labelField) => ({ field, labelField }),
 );
 
-const WEB_URL_PATTERN = /^https?:\/\/[^\s/?#]\S*$/i;
 const HOST_PATTERN = /^[a-z\d-]+(\.[a-z\d-]+)*\.[a-z]{2,}([/?#]\S*)?$/i;
 
 const customFieldsSchema = z.array(

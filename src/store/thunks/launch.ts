@@ -1,3 +1,4 @@
+import { configureConnection } from '../../database/configureConnection';
 import { migrateDatabase } from '../../database/migrations';
 import { loadLibrary } from '../../database/recordRepository';
 import { getErrorCode } from '../../domain/errors';
@@ -21,6 +22,7 @@ export function launchApp(): AppThunk<Promise<void>> {
     try {
       await dispatch(loadSettings());
       await dispatch(initializeLock());
+      await configureConnection(database);
       await migrateDatabase(database);
       dispatch(libraryLoaded(await database.runTransaction(loadLibrary)));
     } catch (error) {

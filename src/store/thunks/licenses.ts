@@ -1,3 +1,4 @@
+import { findDeletedPayloads } from '../../database/historyRepository';
 import { findPayloads } from '../../database/recordRepository';
 import { assertValidLicense, type License } from '../../domain/license';
 import { applyLicenseEdit, type LicenseEdit } from '../../domain/licenseEdit';
@@ -10,15 +11,14 @@ import { commitLocalChanges } from './commitLocalChanges';
 
 /** Creates or edits a license, and brings back one deleted in the meantime. */
 export function saveLicense(edit: LicenseEdit): AppThunk<Promise<void>> {
-  return (dispatch, getState) =>
+  return (dispatch, getState, { clock }) =>
     dispatch(
       commitLocalChanges(async transaction => {
         const { id } = edit.edited;
-        const [current = edit.baseline] = await findPayloads(
-          transaction,
-          'license',
-          [id],
-        );
+        const [live] = await findPayloads(transaction, 'license', [id]);
+        const [current = edit.baseline] = live
+          ? [live]
+          : await findDeletedPayloads(transaction, [id], clock.getTimeMs());
         const { license, isConflict } = applyLicenseEdit(
           current,
           edit,
