@@ -39,32 +39,31 @@ export function SyncStatusCard() {
 
   return (
     <Card style={styles.card}>
-      <View style={[styles.summary, !isShort && styles.longSummary]}>
+      <View style={styles.icon}>
         <IconTile icon={icon} tone={tone} size={ICON_SIZE} isRound />
-        <View accessible style={styles.text}>
+      </View>
+      <View style={styles.body}>
+        <View accessible style={[styles.text, !isShort && styles.longText]}>
           <AppText variant="rowTitle">{title}</AppText>
           <AppText variant="caption" tone="secondary">
             {caption}
           </AppText>
         </View>
+        {isPaused(status) && (
+          <Pill
+            variant="primary"
+            label={t('sync.resume')}
+            onPress={handleResume}
+          />
+        )}
+        {!isPaused(status) && status !== 'offline' && (
+          <Pill
+            label={t('sync.syncNow')}
+            isDisabled={status === 'starting' || status === 'syncing'}
+            onPress={() => dispatch(syncRequested())}
+          />
+        )}
       </View>
-      {status !== 'offline' && (
-        <View style={styles.action}>
-          {isPaused(status) ? (
-            <Pill
-              variant="primary"
-              label={t('sync.resume')}
-              onPress={handleResume}
-            />
-          ) : (
-            <Pill
-              label={t('sync.syncNow')}
-              isDisabled={status === 'starting' || status === 'syncing'}
-              onPress={() => dispatch(syncRequested())}
-            />
-          )}
-        </View>
-      )}
     </Card>
   );
 }

@@ -40,6 +40,15 @@ export function ImportSession({
   } = useReview(source, settings);
   const commit = useCommit();
 
+  if (commit.outcome) {
+    return (
+      <ResultView
+        {...commit.outcome}
+        includedRowNumbers={includedRowNumbers}
+        onBack={onBack}
+      />
+    );
+  }
   if (error) {
     return <FailureView error={error} header={header} onBack={onBack} />;
   }
@@ -50,16 +59,6 @@ export function ImportSession({
         label={t('transfer.progress.checking')}
         progress={progress}
         onCancel={onBack}
-      />
-    );
-  }
-  if (commit.result) {
-    return (
-      <ResultView
-        data={review.data}
-        result={commit.result}
-        includedRowNumbers={includedRowNumbers}
-        onBack={onBack}
       />
     );
   }

@@ -4,6 +4,7 @@ import { useOverlay } from '../../components/Overlay/OverlayContext';
 import { useTask } from '../../hooks/useTask';
 import type { ImportResult } from '../../import/commitImport';
 import { describeImportFailure } from '../../import/describeImportFailure';
+import type { ImportData } from '../../import/importData';
 import type { ImportSource } from '../../import/importSource';
 import { reviewImport, type Review } from '../../import/reviewImport';
 import type { TableSettings } from '../../import/table/tableSettings';
@@ -36,7 +37,11 @@ export function useCommit() {
   const { logger } = useServices();
   const { showToast } = useOverlay();
   const { progress, runTask, cancelTask } = useTask();
-  const [result, setResult] = useState<ImportResult>();
+  // Includes the data, since a later review of the file has other category ids.
+  const [outcome, setOutcome] = useState<{
+    data: ImportData;
+    result: ImportResult;
+  }>();
 
   // An import that is too late to cancel must still show its result and Undo.
   useBackOverride(progress !== null, cancelTask);
@@ -46,11 +51,12 @@ export function useCommit() {
     includedRowNumbers: ReadonlySet<number>,
   ) {
     try {
-      const committed = await runTask(task =>
+      const result = await runTask(task =>
         dispatch(importLicenses(review, includedRowNumbers, task)),
       );
-      setResult(committed);
-      if (!committed) {
+      if (result) {
+        setOutcome({ data: review.data, result });
+      } else {
         showToast({ message: t('transfer.progress.cancelled'), tone: 'info' });
       }
     } catch (error) {
@@ -62,5 +68,5 @@ export function useCommit() {
     }
   }
 
-  return { progress, result, startImport, cancelImport: cancelTask };
+  return { progress, outcome, startImport, cancelImport: cancelTask };
 }
