@@ -10,7 +10,8 @@ export interface Scene {
   expectsConsoleErrors?: boolean;
   /**
    * Drives the freshly opened preview to the state, with English labels. For
-   * another language, the capture switches after this resolves.
+   * another language, the capture switches after this resolves, so a menu
+   * or a confirmation that is already open stays in English.
    */
   prepare?: (page: Page) => Promise<void>;
 }

@@ -46,6 +46,16 @@ test('keeps the selection and unsaved input when the window resizes', () =>
     );
   }));
 
+test('scrolls the list to a new license on a tablet', () =>
+  withPage({ width: TABLET_WIDTH, query: 'sample=48' }, async page => {
+    await pressButton(page, 'Add license');
+    await page.getByLabel('Name', { exact: true }).fill('Zenith');
+
+    await pressButton(page, 'Save');
+
+    await page.getByRole('button', { name: /^Zenith,/ }).waitFor();
+  }));
+
 test('stores the order of categories after a drag', () =>
   withPage({ query: 'sample=12' }, async page => {
     await openDestination(page, 'Categories');
@@ -62,4 +72,18 @@ test('stores the order of categories after a drag', () =>
     await page.waitForFunction(`keyfolioServices.database.runTransaction(transaction =>
       transaction.execute("SELECT payload ->> 'sortIndex' AS sortIndex FROM records WHERE payload ->> 'name' = 'Design'")
     ).then(([row]) => row.sortIndex === 1)`);
+  }));
+
+test('"Add a key" opens the editor with the focus in the key field', () =>
+  withPage({}, async page => {
+    await pressButton(page, 'Add license');
+    await page.getByLabel('Name', { exact: true }).fill('Photo Editor');
+    await pressButton(page, 'Save');
+
+    await pressButton(page, 'Add a key');
+
+    await page
+      .getByLabel('Key 1', { exact: true })
+      .and(page.locator(':focus'))
+      .waitFor();
   }));

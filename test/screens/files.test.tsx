@@ -3,7 +3,7 @@ import { createExternalFile } from '../../dev/fakes/fakeFileServices';
 import { CodedError } from '../../src/domain/errors';
 import { MAX_FILE_BYTES } from '../../src/domain/limits';
 import { getAssetDirectory, getAssetPath } from '../../src/files/assetPaths';
-import { buildKey, buildLicense } from '../support/builders';
+import { buildKey, buildLicense, readLibrary } from '../support/builders';
 import {
   dropFiles,
   fillField,
@@ -239,5 +239,37 @@ describe('previewing', () => {
     expect(services.fileShare.sentFiles).toEqual([
       { method, fileName: '🔑 Studio.lic', bytes: BINARY_CONTENT },
     ]);
+  });
+});
+
+describe('adding from Detail', () => {
+  beforeEach(() => openDetail(buildLicense(), { services }));
+
+  async function listSavedFileNames() {
+    const [license] = (await readLibrary(services)).license;
+    return license.attachments.map(({ fileName }) => fileName);
+  }
+
+  test('saves every picked file at once', async () => {
+    services.filePicker.queueSelection(
+      await createFile('invoice.pdf'),
+      await createFile('receipt.txt'),
+    );
+
+    await pressButton(user, 'Add attachment');
+
+    expect(await listSavedFileNames()).toEqual(['invoice.pdf', 'receipt.txt']);
+  });
+
+  test('refuses a dropped file over the limit', async () => {
+    const file = await createFile('installer.dmg');
+
+    await dropFiles('detail-drop-target', {
+      ...file,
+      sizeBytes: MAX_FILE_BYTES + 1,
+    });
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/50 MB/);
+    expect(await listSavedFileNames()).toEqual([]);
   });
 });

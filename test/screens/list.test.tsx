@@ -5,6 +5,7 @@ import {
   buildLicense,
   readLibrary,
 } from '../support/builders';
+import { fillField } from '../support/editorActions';
 import { advanceTime, launchApp, renderApp } from '../support/renderApp';
 import {
   getLicenseRow,
@@ -149,4 +150,31 @@ test('a deleted license drops out of Recent', async () => {
 
   expect(listRowNames()).toEqual(['Beta', 'Gamma']);
   expect(screen.queryByLabelText('Recent: Alpha')).toBeNull();
+});
+
+describe('after saving a new license', () => {
+  async function addLicense(user, name) {
+    await pressButton(user, 'Add license');
+    await fillField('Name', name);
+    await pressButton(user, 'Save');
+    await pressButton(user, 'Back');
+  }
+
+  test('a search that would hide it is cleared', async () => {
+    const { user } = await renderApp(library);
+    await user.paste(screen.getByRole('searchbox'), 'alpha');
+
+    await addLicense(user, 'Delta');
+
+    expect(listRowNames()).toEqual(['Alpha', 'Beta', 'Delta', 'Gamma']);
+  });
+
+  test('a filter that shows it stays', async () => {
+    const { user } = await renderApp(library);
+    await pressChip(user, 'Design');
+
+    await addLicense(user, 'Delta');
+
+    expect(listRowNames()).toEqual(['Alpha', 'Delta']);
+  });
 });

@@ -79,3 +79,23 @@ test('commands do nothing while the app is locked', async () => {
 
   expect(await services.clipboard.getText()).toBe('');
 });
+
+test('Cancel returns from Detail to the list on a phone', async () => {
+  const { services, user } = await renderApp({ ...library, width: 393 });
+  await openLicense(user, 'Beta');
+
+  await sendMenuCommand(services, 'cancel');
+
+  expect(getLicenseRow('Alpha')).toBeOnTheScreen();
+});
+
+test('Cancel in a changed editor asks before discarding', async () => {
+  const { services, user } = await renderApp({ ...library, width: 393 });
+  await openLicense(user, 'Beta');
+  await sendMenuCommand(services, 'edit');
+  await user.paste(screen.getByLabelText('Name'), 'Gamma');
+
+  await sendMenuCommand(services, 'cancel');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});

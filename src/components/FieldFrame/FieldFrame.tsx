@@ -36,9 +36,7 @@ export function FieldFrame({
       {children}
       {error ? (
         <View style={styles.error}>
-          <View style={styles.errorIcon}>
-            <Icon icon={faCircleExclamation} size={13} tone="danger" />
-          </View>
+          <Icon icon={faCircleExclamation} size={13} tone="danger" />
           <AppText
             role="alert"
             variant="caption"

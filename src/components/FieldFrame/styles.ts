@@ -3,8 +3,7 @@ import { createThemedStyles } from '../../styles/createThemedStyles';
 export const useStyles = createThemedStyles(
   ({ colors, radii, sizes, spacing, tones }) => ({
     frame: { gap: 6 },
-    error: { flexDirection: 'row', gap: 6 },
-    errorIcon: { paddingTop: 3 },
+    error: { flexDirection: 'row', alignItems: 'center', gap: 6 },
     errorText: { flex: 1 },
     box: {
       minHeight: sizes.touchTarget + 2,

@@ -37,8 +37,13 @@ export function Dialog({ title, message, actions, children }: DialogProps) {
             {message ? <AppText tone="secondary">{message}</AppText> : null}
           </View>
           {children}
-          {actions && <ButtonRow>{actions}</ButtonRow>}
         </ScrollView>
+        {/* Outside the scroll view, so that the keyboard never hides them. */}
+        {actions && (
+          <View style={styles.dialogActions}>
+            <ButtonRow>{actions}</ButtonRow>
+          </View>
+        )}
       </View>
     </View>
   );

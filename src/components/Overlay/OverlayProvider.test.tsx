@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { AccessibilityInfo, Text } from 'react-native';
 import { renderComponent } from '../../../test/support/renderComponent';
 import { useOverlay, type Overlay } from './OverlayContext';
 
@@ -39,6 +39,18 @@ test('a dialog hides the content beneath it from VoiceOver', () => {
   act(() => void overlay.requestConfirmation(confirmation));
 
   expect(screen.queryByText('Content')).toBeNull();
+});
+
+test('a dialog takes the VoiceOver focus', () => {
+  const { overlay } = renderOverlay();
+  jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
+
+  act(() => void overlay.requestConfirmation(confirmation));
+
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(
+    expect.anything(),
+    'focus',
+  );
 });
 
 test('closeTopLayer leaves a dialog that is not dismissible open', () => {

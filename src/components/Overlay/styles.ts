@@ -25,6 +25,7 @@ export const useStyles = createThemedStyles(
 
     dialog: { width: '100%', maxWidth: 400, borderRadius: radii.pill },
     dialogContent: { gap: spacing.lg, padding: spacing.xl },
+    dialogActions: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
     dialogTitles: { gap: spacing.sm },
 
     anchoredMenu: { position: 'absolute' },

@@ -51,6 +51,8 @@ export function HeaderBar({
             <AppText
               variant="section"
               numberOfLines={2}
+              // Between two text buttons, a larger title would break inside a word.
+              allowFontScaling={!onCancel}
               style={onCancel && styles.centeredTitle}>
               {title}
             </AppText>

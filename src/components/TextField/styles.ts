@@ -8,6 +8,7 @@ export const useStyles = createThemedStyles(
       minWidth: 0,
       minHeight: sizes.touchTarget,
       paddingHorizontal: spacing.md,
+      paddingVertical: spacing.sm,
       fontFamily: fonts.regular,
       fontSize: typography.input.fontSize,
       color: colors.text,

@@ -76,7 +76,7 @@ export function BulkBar() {
     <TextScaleLimit>
       <View ref={anchor} style={[styles.bulkBar, { paddingBottom }]}>
         <View style={styles.bulkSummary}>
-          <AppText variant="rowTitle" style={styles.toolbarTitle}>
+          <AppText variant="rowTitle" style={styles.growing}>
             {t('list.bulk.selectedCount', { count })}
           </AppText>
           <Pill

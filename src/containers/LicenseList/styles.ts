@@ -90,7 +90,6 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   },
   bulkSummary: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
   },

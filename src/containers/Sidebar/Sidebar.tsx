@@ -4,8 +4,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppMark } from '../../components/AppMark/AppMark';
 import { AppText } from '../../components/AppText/AppText';
+import { TextScaleLimit } from '../../components/AppText/TextScaleLimit';
 import { Touchable } from '../../components/Touchable/Touchable';
 import { STATUS_SCOPE_KINDS, type ListScope } from '../../domain/listScope';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -23,6 +23,7 @@ import { scopeChanged } from '../../store/slices/listSlice';
 import { useTheme } from '../../styles/ThemeContext';
 import { destinationIcons, statusScopeIcons } from '../navigationIcons';
 import { SyncStatusLine } from '../SyncStatusLine/SyncStatusLine';
+import { SidebarHeader } from './SidebarHeader';
 import { SidebarRow } from './SidebarRow';
 import { useStyles } from './styles';
 
@@ -90,51 +91,50 @@ export const Sidebar = memo(function Sidebar({ openRouteName }: SidebarProps) {
           paddingBottom: Math.max(insets.bottom, spacing.sm),
         },
       ]}>
-      <View style={styles.brand}>
-        <AppMark size={36} />
-        <AppText variant="section">Keyfolio</AppText>
-      </View>
-      <ScrollView scrollsToTop={false} contentContainerStyle={styles.rows}>
-        <SidebarRow
-          label={t('list.scopes.all')}
-          icon={faLayerGroup}
-          count={licenseCount}
-          {...getScopeProps({ kind: 'all' })}
-        />
-        {STATUS_SCOPE_KINDS.map(kind => (
+      <TextScaleLimit>
+        <SidebarHeader />
+        <ScrollView scrollsToTop={false} contentContainerStyle={styles.rows}>
           <SidebarRow
-            key={kind}
-            label={t(`list.scopes.${kind}`)}
-            icon={statusScopeIcons[kind]}
-            count={statusCounts[kind]}
-            {...getScopeProps({ kind })}
+            label={t('list.scopes.all')}
+            icon={faLayerGroup}
+            count={licenseCount}
+            {...getScopeProps({ kind: 'all' })}
           />
-        ))}
-        {renderDestination('Dashboard')}
-        <View style={styles.groupHeader}>
-          <AppText role="heading" variant="label" tone="secondary">
-            {t('shell.destinations.Categories')}
-          </AppText>
-          <Touchable
-            label={t('categories.editAll')}
-            onPress={() => openRoute('Categories')}
-            style={styles.groupAction}>
-            <AppText variant="label" tone="secondary">
-              {t('common.edit')}
+          {STATUS_SCOPE_KINDS.map(kind => (
+            <SidebarRow
+              key={kind}
+              label={t(`list.scopes.${kind}`)}
+              icon={statusScopeIcons[kind]}
+              count={statusCounts[kind]}
+              {...getScopeProps({ kind })}
+            />
+          ))}
+          {renderDestination('Dashboard')}
+          <View style={styles.groupHeader}>
+            <AppText role="heading" variant="label" tone="secondary">
+              {t('shell.destinations.Categories')}
             </AppText>
-          </Touchable>
+            <Touchable
+              label={t('categories.editAll')}
+              onPress={() => openRoute('Categories')}
+              style={styles.groupAction}>
+              <AppText variant="label" tone="secondary">
+                {t('common.edit')}
+              </AppText>
+            </Touchable>
+          </View>
+          {categories.map(({ id, name, colorHex }) =>
+            renderCategory(id, name, colorHex),
+          )}
+          {renderCategory(null, t('fields.uncategorized'), colors.inputBorder)}
+        </ScrollView>
+        <View style={[styles.rows, styles.footer]}>
+          {renderDestination('RecentlyDeleted')}
+          {renderDestination('ImportExport')}
+          {renderDestination('Settings')}
+          <SyncStatusLine />
         </View>
-        {categories.map(({ id, name, colorHex }) =>
-          renderCategory(id, name, colorHex),
-        )}
-        {renderCategory(null, t('fields.uncategorized'), colors.inputBorder)}
-      </ScrollView>
-      <View style={[styles.rows, styles.footer]}>
-        {renderDestination('RecentlyDeleted')}
-        {renderDestination('ImportExport')}
-        {renderDestination('Settings')}
-        <SyncStatusLine />
-      </View>
+      </TextScaleLimit>
     </View>
   );
 });

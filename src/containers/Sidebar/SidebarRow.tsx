@@ -51,15 +51,11 @@ export function SidebarRow({
         variant="bodyStrong"
         tone={tone}
         numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
         style={styles.label}>
         {label}
       </AppText>
       {countText && (
-        <AppText
-          variant="control"
-          tone={isFilled ? tone : 'secondary'}
-          maxFontSizeMultiplier={1.4}>
+        <AppText variant="control" tone={isFilled ? tone : 'secondary'}>
           {countText}
         </AppText>
       )}

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, {
+  clamp,
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
@@ -35,6 +36,13 @@ export function DetailFrame({ license, onBack, children }: DetailFrameProps) {
   const bounceStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.min(scrollOffset.get(), 0) }],
   }));
+  const identityStyle = useAnimatedStyle(() => ({
+    opacity: clamp(
+      1 - (3 * scrollOffset.get()) / Math.max(headerHeight, 1),
+      0,
+      1,
+    ),
+  }));
 
   return (
     <View style={styles.screen}>
@@ -53,14 +61,16 @@ export function DetailFrame({ license, onBack, children }: DetailFrameProps) {
           style={bounceStyle}
           onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>
           <GradientHeader>
-            <LicenseIdentity
-              license={license}
-              style={
-                isBesideActions
-                  ? { marginRight: actionsWidth }
-                  : styles.belowBar
-              }
-            />
+            <Animated.View style={identityStyle}>
+              <LicenseIdentity
+                license={license}
+                style={
+                  isBesideActions
+                    ? { marginRight: actionsWidth }
+                    : styles.belowBar
+                }
+              />
+            </Animated.View>
           </GradientHeader>
         </Animated.View>
         <View style={[styles.content, { paddingBottom }]}>{children}</View>

@@ -2,6 +2,7 @@ import { useEffect, useReducer } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, View } from 'react-native';
+import { TextScaleLimit } from '../../components/AppText/TextScaleLimit';
 import { Banner } from '../../components/Banner/Banner';
 import { RevealViewContext } from '../../components/FieldFrame/ExpandedArea';
 import { Pill } from '../../components/Pill/Pill';
@@ -86,7 +87,9 @@ export function Editor({ navigation, route }: ScreenProps<'Editor'>) {
       />
       {saveError && (
         <View style={styles.saveError}>
-          <Banner tone="danger" message={saveError} />
+          <TextScaleLimit>
+            <Banner tone="danger" message={saveError} />
+          </TextScaleLimit>
         </View>
       )}
     </>

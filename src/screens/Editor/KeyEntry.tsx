@@ -98,7 +98,7 @@ export function KeyEntry({ index, onRemove }: KeyEntryProps) {
           {!file && (
             <AddFileButton
               accessibilityLabel={t('editor.keys.addFile', { position })}
-              style={styles.bottomAligned}
+              style={styles.keyFileButton}
               onPress={pickFiles}
             />
           )}

@@ -17,7 +17,7 @@ export const useStyles = createThemedStyles(
       gap: spacing.md,
     },
     fill: { flex: 1 },
-    bottomAligned: { alignSelf: 'flex-end' },
+    keyFileButton: { flexGrow: 1, alignSelf: 'flex-end' },
     leftAligned: { alignItems: 'flex-start' },
 
     nameRow: {
@@ -42,7 +42,7 @@ export const useStyles = createThemedStyles(
       alignItems: 'center',
       columnGap: spacing.md,
       paddingHorizontal: spacing.md,
-      paddingVertical: spacing.xs,
+      paddingVertical: spacing.sm,
       borderRadius: radii.control,
       backgroundColor: tones.info.fill,
     },

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText/AppText';
+import { TextScaleLimit } from '../../components/AppText/TextScaleLimit';
 import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/Button/ButtonRow';
 import { IconButton } from '../../components/IconButton/IconButton';
@@ -93,24 +94,26 @@ export function FilePreview({ navigation, route }: ScreenProps<'FilePreview'>) {
             />
           )}
         </View>
-        <AppText variant="caption" tone="secondary" style={styles.summary}>
-          {summary}
-        </AppText>
-        <ButtonRow>
-          <Button
-            label={t('files.saveCopy')}
-            icon={faDownload}
-            variant="secondary"
-            isDisabled={!canSend}
-            onPress={() => handleSend('saveFile')}
-          />
-          <Button
-            label={t('files.share')}
-            icon={faArrowUpFromBracket}
-            isDisabled={!canSend}
-            onPress={() => handleSend('shareFile')}
-          />
-        </ButtonRow>
+        <TextScaleLimit>
+          <AppText variant="caption" tone="secondary" style={styles.summary}>
+            {summary}
+          </AppText>
+          <ButtonRow>
+            <Button
+              label={t('files.saveCopy')}
+              icon={faDownload}
+              variant="secondary"
+              isDisabled={!canSend}
+              onPress={() => handleSend('saveFile')}
+            />
+            <Button
+              label={t('files.share')}
+              icon={faArrowUpFromBracket}
+              isDisabled={!canSend}
+              onPress={() => handleSend('shareFile')}
+            />
+          </ButtonRow>
+        </TextScaleLimit>
       </View>
     </View>
   );
