@@ -13,6 +13,6 @@ export const useStyles = createThemedStyles(({ spacing }) => ({
     columnGap: spacing.sm,
   },
   // The action wraps below the text when less than the basis is left.
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 142, paddingVertical: 2 },
+  text: { flexGrow: 1, flexBasis: 142, maxWidth: '100%', paddingVertical: 2 },
   longText: { flexBasis: 252 },
 }));

@@ -51,7 +51,7 @@ export const useStyles = createThemedStyles(theme => {
       outlineOffset: -2,
     },
     // The amount wraps below the name when the name would get less than this.
-    rowName: { flexGrow: 1, flexShrink: 1, flexBasis: 128, minWidth: 0 },
+    rowName: { flexGrow: 1, flexBasis: 128, minWidth: 0 },
     trailing: { marginLeft: 'auto' },
     amount: {
       fontFamily: fonts.semiBold,
@@ -68,7 +68,8 @@ export const useStyles = createThemedStyles(theme => {
       gap: spacing.md,
     },
     // Wraps below the donut when its widest row does not fit beside it.
-    legend: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
+    // With flexShrink as well, Yoga would give it a basis of 0 and never wrap.
+    legend: { flexGrow: 1, maxWidth: '100%', gap: spacing.sm },
     // Yoga would measure a row with a growing child at the card's full width.
     legendRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
     mergedCategories: {

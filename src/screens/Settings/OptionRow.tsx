@@ -4,6 +4,9 @@ import { ListRow } from '../../components/ListRow/ListRow';
 import { useOverlay } from '../../components/Overlay/OverlayContext';
 import { PickerDialog, type OptionChoice } from './PickerDialog';
 
+/** A longer menu is centered, where it has the window's whole height. */
+const MAX_ANCHORED_ITEM_COUNT = 6;
+
 interface OptionRowProps<Value> extends OptionChoice<Value> {
   leading: ReactNode;
   /** `picker` suits a long, ordered list. */
@@ -29,7 +32,11 @@ export function OptionRow<Value>({
       isSelected: option.value === value,
       onPress: () => onChange(option.value),
     }));
-    showMenu({ anchor, items });
+    showMenu(
+      items.length > MAX_ANCHORED_ITEM_COUNT
+        ? { title, items }
+        : { anchor, items },
+    );
   }
 
   return (

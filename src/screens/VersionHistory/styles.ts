@@ -11,7 +11,7 @@ export const useStyles = createThemedStyles(({ fonts, spacing }) => ({
     paddingVertical: spacing.md,
   },
   cardHeader: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  cardTitles: { flexGrow: 1, flexShrink: 1, flexBasis: 190, gap: 2 },
+  cardTitles: { flexGrow: 1, flexBasis: 190, maxWidth: '100%', gap: 2 },
   badge: { alignSelf: 'flex-start', marginBottom: spacing.xs },
   currentKey: { fontFamily: fonts.mono },
   actions: { padding: spacing.lg },
