@@ -2,7 +2,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { format } from 'prettier';
-import { compressNotices } from '../../src/screens/Acknowledgments/noticeCompression';
+import { compressNotices } from './compressNotices';
 import { listPackageNotices } from './listPackageNotices';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');

@@ -1,10 +1,8 @@
 import path from 'node:path';
 import { dependencies } from '../../package.json';
-import {
-  compressNotices,
-  expandNotices,
-} from '../../src/screens/Acknowledgments/noticeCompression';
+import { expandNotices } from '../../src/screens/Acknowledgments/noticeCompression';
 import storedNotices from '../../src/screens/Acknowledgments/notices.json';
+import { compressNotices } from './compressNotices';
 import { listPackageNotices } from './listPackageNotices';
 
 // After a change of dependencies, run dev/cli/generateAcknowledgments.ts.

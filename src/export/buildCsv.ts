@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { listLicenseFiles, type License } from '../domain/license';
 import { getLicenseCategory, type CategoriesById } from '../domain/listScope';
-import { forEachChunk, type Task } from '../import/task';
+import { forEachChunk, type Task } from '../services/task';
 import { CSV_COLUMNS, escapeCell, type CsvColumn } from './csvLayout';
 
 const BYTE_ORDER_MARK = '\uFEFF';

@@ -1,4 +1,4 @@
-import { COLUMN_FIELDS, type ColumnField } from '../import/table/columnTargets';
+import { COLUMN_FIELDS, type ColumnField } from '../domain/columnTargets';
 
 export type CsvColumn = Exclude<ColumnField, 'itemType'> | 'attachments';
 

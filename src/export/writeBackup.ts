@@ -1,12 +1,15 @@
 import { sum } from 'es-toolkit/math';
 import { CodedError } from '../domain/errors';
 import { listAssetIds, listLicenseFiles } from '../domain/license';
+import {
+  MAX_ARCHIVE_BYTES,
+  MAX_BACKUP_JSON_BYTES,
+} from '../domain/transferLimits';
 import { getAssetPath } from '../files/assetPaths';
 import { withTemporaryDirectory } from '../files/temporaryDirectory';
-import { MAX_ARCHIVE_BYTES, MAX_BACKUP_JSON_BYTES } from '../import/limits';
-import { createSubtask, forEachChunk, type Task } from '../import/task';
 import type { FileStore } from '../services/FileStore';
 import type { Services } from '../services/Services';
+import { createSubtask, forEachChunk, type Task } from '../services/task';
 import {
   BACKUP_DOCUMENT_NAME,
   BACKUP_FILE_DIRECTORY,

@@ -5,6 +5,7 @@ import { getErrorCode } from '../domain/errors';
 import { MAX_FILE_BYTES } from '../domain/limits';
 import { useFormatters } from '../i18n/useFormatters';
 import type { ExternalFile, PickOptions } from '../services/FilePicker';
+import { logFailure } from '../services/logFailure';
 import type { Services } from '../services/Services';
 import { useServices } from '../services/ServicesContext';
 
@@ -36,7 +37,7 @@ export function useFileStaging<Result>(
 
   function describeFailure(error: unknown): string {
     const errorCode = getErrorCode(error);
-    services.logger.logError({ operation: 'stageFile', errorCode });
+    logFailure(services.logger, 'stageFile', error);
     const knownCode = ERROR_CODES.find(code => code === errorCode);
     return t(`files.errors.${knownCode ?? 'unknown'}`, {
       limit: formatFileSize(MAX_FILE_BYTES),

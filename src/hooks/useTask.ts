@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import type { Task } from '../import/task';
+import type { Task } from '../services/task';
 
 /**
  * Runs one long operation at a time. Starting another, or unmounting, cancels

@@ -10,6 +10,12 @@ import { CodedError } from '../domain/errors';
 import { getAssetPath, getRelativeAssetPath } from '../files/assetPaths';
 import type { Transaction } from '../services/Database';
 import { catchAndLog } from '../services/logFailure';
+import {
+  createSubtask,
+  forEachChunk,
+  throwIfCancelled,
+  type Task,
+} from '../services/task';
 import { buildImportChanges } from './buildImportChanges';
 import {
   classifyRows,
@@ -22,12 +28,6 @@ import { copyPendingFiles, listPendingFiles } from './importFiles';
 import type { ImportServices } from './importSource';
 import type { Review } from './reviewImport';
 import { hasOpenQuestion } from './table/questions';
-import {
-  createSubtask,
-  forEachChunk,
-  throwIfCancelled,
-  type Task,
-} from './task';
 
 export interface ImportResult {
   /** As classified inside the transaction. */

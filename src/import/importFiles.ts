@@ -1,16 +1,16 @@
 import { uniqBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { listAssetIds, type License } from '../domain/license';
+import { MAX_ARCHIVE_BYTES } from '../domain/transferLimits';
 import { getAssetPath } from '../files/assetPaths';
 import { copyIntoLibrary } from '../files/copyIntoLibrary';
 import { withTemporaryDirectory } from '../files/temporaryDirectory';
 import type { FileStore } from '../services/FileStore';
+import { forEachChunk, type Task } from '../services/task';
 import { extractEntries, type ArchiveEntry } from './archive';
 import type { ArchivedFiles } from './importData';
 import { assertWithinLimit } from './ImportError';
 import type { ImportServices } from './importSource';
-import { MAX_ARCHIVE_BYTES } from './limits';
-import { forEachChunk, type Task } from './task';
 
 /** Small, since an entry that lies about its size shows only once extracted. */
 const ENTRIES_PER_EXTRACTION = 20;

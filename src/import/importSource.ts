@@ -1,13 +1,13 @@
+import type { ColumnTarget } from '../domain/columnTargets';
 import type { FileReference } from '../domain/fileReference';
 import type { Services } from '../services/Services';
+import type { Task } from '../services/task';
 import type {
   ArchivedFiles,
   FailedRow,
   ImportData,
   RowWarning,
 } from './importData';
-import type { ColumnTarget } from './table/columnTargets';
-import type { Task } from './task';
 
 export type ImportServices = Pick<
   Services,

@@ -10,7 +10,7 @@ import {
   MAX_COLUMN_COUNT,
   MAX_ROW_COUNT,
   MAX_TEXT_BYTES,
-} from './limits';
+} from '../domain/transferLimits';
 import { readImportSource } from './readImportSource';
 
 async function readFileWithInfo(formatId, info) {

@@ -1,6 +1,6 @@
+import { MAX_TEXT_BYTES } from '../domain/transferLimits';
 import type { FileStore } from '../services/FileStore';
 import { assertWithinLimit, ImportError } from './ImportError';
-import { MAX_TEXT_BYTES } from './limits';
 
 /** Refuses a file over the text limit before any of it is read. */
 export async function readLimitedBytes(

@@ -1,3 +1,4 @@
+import type { Task } from '../services/task';
 import { readBundleHuntCsv } from './formats/bundleHunt';
 import { readKeyfolioFile } from './formats/keyfolio';
 import { readKeyKeeperCsv } from './formats/keyKeeper';
@@ -10,7 +11,6 @@ import type {
   ImportSource,
   ReadSource,
 } from './importSource';
-import type { Task } from './task';
 
 export const FORMAT_IDS = [
   'bundlehunt',

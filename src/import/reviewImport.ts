@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Currency } from '../domain/money';
+import type { Task } from '../services/task';
 import {
   classifyRows,
   loadLibrarySnapshot,
@@ -11,7 +12,6 @@ import { listPendingFiles } from './importFiles';
 import type { ImportServices, ImportSource } from './importSource';
 import { readTable } from './table/readTable';
 import type { TableSettings } from './table/tableSettings';
-import type { Task } from './task';
 
 /** What an import would do to the library as it was when the review began. */
 export interface Review {

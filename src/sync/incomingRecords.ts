@@ -8,7 +8,6 @@ import {
 import type { RecordChange } from '../domain/records';
 import type { Transaction } from '../services/Database';
 import type { CloudRecord } from '../services/SyncStore';
-import { readAssetTransfers } from './assetTransfers';
 import {
   decodeRecord,
   parseRecordName,
@@ -17,6 +16,7 @@ import {
 } from './cloudRecord';
 import { mergeVersions } from './mergeVersions';
 import type { SyncContext, SyncServices } from './syncContext';
+import { readAssetTransfers } from './transferStatus';
 
 export interface IncomingRecord {
   raw: CloudRecord;

@@ -1,7 +1,6 @@
 import { countWaitingChanges } from '../database/outboxRepository';
 import { logFailure } from '../services/logFailure';
 import type { Services } from '../services/Services';
-import { readAssetTransfers, registerPresentFiles } from './assetTransfers';
 import { createSyncSession } from './createSyncSession';
 import type { SyncListener, SyncServices } from './syncContext';
 import {
@@ -10,6 +9,7 @@ import {
   type SyncStatus,
   type SyncSummary,
 } from './syncStatus';
+import { readAssetTransfers, registerPresentFiles } from './transferStatus';
 
 /** Lets a run of edits share one push. */
 export const EDIT_DELAY_MS = 1000;

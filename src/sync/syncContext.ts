@@ -1,6 +1,6 @@
 import type { RecordChange } from '../domain/records';
 import type { Services } from '../services/Services';
-import type { AssetTransfers } from './assetTransfers';
+import type { AssetTransfers } from './transferStatus';
 
 export type SyncServices = Pick<
   Services,

@@ -7,16 +7,16 @@ import {
   putAssets,
   type AssetRow,
 } from '../database/assetRepository';
+import { getErrorCode } from '../domain/errors';
 import { listAssetIds } from '../domain/license';
 import { getAssetPath, getRelativeAssetPath } from '../files/assetPaths';
 import { moveIntoLibrary } from '../files/copyIntoLibrary';
 import { withTemporaryDirectory } from '../files/temporaryDirectory';
 import type { Transaction } from '../services/Database';
-import { getErrorCode } from '../domain/errors';
 import { logFailure } from '../services/logFailure';
-import { toAssetTransfers } from './assetTransfers';
 import type { SyncContext, SyncServices } from './syncContext';
 import { hasErrorCode, isCycleFailure } from './syncFailures';
+import { toAssetTransfers } from './transferStatus';
 
 const CONCURRENT_TRANSFER_COUNT = 4;
 const DELETIONS_PER_REQUEST = 200;

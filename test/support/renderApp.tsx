@@ -22,7 +22,7 @@ export async function advanceTime(services, durationMs) {
   await flushPromises();
 }
 
-export function setWindowWidth(width) {
+function setWindowWidth(width) {
   const size = { width, height: 900, scale: 2, fontScale: 1 };
   act(() => Dimensions.set({ window: size, screen: size }));
 }

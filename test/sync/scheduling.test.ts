@@ -1,7 +1,7 @@
 import { RATE_LIMIT_MS } from '../../dev/fakes/fakeSyncStore';
+import { recordLicenseAccess } from '../../src/store/thunks/licenses';
 import { POLL_INTERVAL_MS } from '../../src/sync/createSyncSession';
 import { EDIT_DELAY_MS } from '../../src/sync/startSyncEngine';
-import { recordLicenseAccess } from '../../src/store/thunks/licenses';
 import {
   flushTasks,
   launchDevicePair,

@@ -2,12 +2,12 @@ import { faDownload } from '@fortawesome/free-solid-svg-icons/faDownload';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../AppText/AppText';
-import { Icon } from '../Icon/Icon';
-import { useOverlay } from '../Overlay/OverlayContext';
 import { MAX_FILE_BYTES } from '../../domain/limits';
 import type { ExternalFile } from '../../services/FilePicker';
 import { useServices } from '../../services/ServicesContext';
+import { AppText } from '../AppText/AppText';
+import { Icon } from '../Icon/Icon';
+import { useOverlay } from '../Overlay/OverlayContext';
 import { useStyles } from './styles';
 
 interface DropZoneProps {

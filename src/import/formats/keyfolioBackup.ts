@@ -4,6 +4,7 @@ import {
   type License,
 } from '../../domain/license';
 import { MAX_FILE_BYTES } from '../../domain/limits';
+import { MAX_BACKUP_JSON_BYTES } from '../../domain/transferLimits';
 import {
   BACKUP_DOCUMENT_NAME,
   getBackupEntryName,
@@ -12,7 +13,6 @@ import { openArchive, readJsonEntry, type ArchiveEntry } from '../archive';
 import type { RowWarning } from '../importData';
 import { ImportError } from '../ImportError';
 import type { ReadSource } from '../importSource';
-import { MAX_BACKUP_JSON_BYTES } from '../limits';
 import { parseDocument, readLicenseRecords } from './keyfolioDocument';
 
 export const readBackup: ReadSource = async (file, services, task) => {

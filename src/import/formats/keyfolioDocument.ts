@@ -3,9 +3,9 @@ import { categorySchema, type Category } from '../../domain/category';
 import { licenseSchema, type License } from '../../domain/license';
 import { isWithinLicenseSize } from '../../domain/limits';
 import { FORMAT_NAME, FORMAT_VERSION } from '../../export/libraryDocument';
+import { forEachChunk, type Task } from '../../services/task';
 import type { FailedRow, ImportedCategory, LicenseRow } from '../importData';
 import { ImportError } from '../ImportError';
-import { forEachChunk, type Task } from '../task';
 
 const versionSchema = z.object({
   format: z.literal(FORMAT_NAME),

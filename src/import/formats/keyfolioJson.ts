@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { MAX_ROW_COUNT } from '../../domain/transferLimits';
+import type { Task } from '../../services/task';
 import { assertWithinLimit } from '../ImportError';
 import type { ImportServices, ImportSource } from '../importSource';
-import { MAX_ROW_COUNT } from '../limits';
-import type { Task } from '../task';
 import { parseDocument, readLicenseRecords } from './keyfolioDocument';
 
 const fileSchema = z.object({ title: z.string() });

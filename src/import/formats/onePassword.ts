@@ -1,15 +1,14 @@
 import { z } from 'zod';
+import type { ColumnTarget } from '../../domain/columnTargets';
 import type { FileReference } from '../../domain/fileReference';
 import { MAX_FILE_BYTES } from '../../domain/limits';
+import { MAX_ROW_COUNT, MAX_TEXT_BYTES } from '../../domain/transferLimits';
 import { getMimeType } from '../../files/mimeType';
+import { forEachChunk } from '../../services/task';
 import { openArchive, readJsonEntry, type ArchiveEntry } from '../archive';
 import type { FailedRow, RowWarning } from '../importData';
 import { assertWithinLimit, ImportError } from '../ImportError';
 import type { ReadSource, TableRow } from '../importSource';
-import { MAX_ROW_COUNT, MAX_TEXT_BYTES } from '../limits';
-import type { ColumnTarget } from '../table/columnTargets';
-import { forEachChunk } from '../task';
-import { readOtherCsv } from './otherCsv';
 import {
   licenseItemSchema,
   listItemCells,
@@ -17,6 +16,7 @@ import {
   type ItemCell,
   type ItemDocument,
 } from './onePasswordItem';
+import { readOtherCsv } from './otherCsv';
 
 const DATA_ENTRY_NAME = 'export.data';
 const SOFTWARE_LICENSE_CATEGORY = '100';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { ColumnTarget } from '../table/columnTargets';
+import type { ColumnTarget } from '../../domain/columnTargets';
 import { isSecretHeader } from '../table/suggestTargets';
 
 const documentSchema = z.object({

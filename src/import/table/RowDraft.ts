@@ -1,7 +1,7 @@
+import type { ColumnField } from '../../domain/columnTargets';
 import type { CustomField } from '../../domain/customField';
 import type { License } from '../../domain/license';
 import type { RowWarning, WarningCode } from '../importData';
-import type { ColumnField } from './columnTargets';
 import { isPlaceholder } from './keywords';
 
 /** What the rows of one table share. */

@@ -1,4 +1,4 @@
-import type { ColumnField } from './columnTargets';
+import type { ColumnField } from '../../domain/columnTargets';
 
 /**
  * The accepted headers of each field, the best first, separated by commas. A

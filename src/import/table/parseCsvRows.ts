@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
+import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../../domain/transferLimits';
+import { yieldToEventLoop, type Task } from '../../services/task';
 import { assertWithinLimit, ImportError } from '../ImportError';
 import type { TableRow } from '../importSource';
-import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../limits';
-import { yieldToEventLoop, type Task } from '../task';
 import type { HeaderRow } from './findHeader';
 
 const CHUNK_LENGTH = 1_000_000;

@@ -1,8 +1,8 @@
 import { isKeyfolioHeader, unescapeCell } from '../../export/csvLayout';
+import type { Task } from '../../services/task';
 import { ImportError } from '../ImportError';
 import type { ReadSource, Table, TableRow, TableSource } from '../importSource';
 import { decodeUtf8, hasZipSignature, readLimitedBytes } from '../readFile';
-import type { Task } from '../task';
 import { findHeader } from './findHeader';
 import type { HeaderSpellings } from './headerSpellings';
 import { parseCsvRows } from './parseCsvRows';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
+import { COLUMN_FIELDS } from '../../domain/columnTargets';
 import { licenseSchema } from '../../domain/license';
 import { CURRENCIES } from '../../domain/money';
-import { COLUMN_FIELDS } from './columnTargets';
 import { readTable } from './readTable';
 
 const FIELDS = COLUMN_FIELDS.filter(field => field !== 'itemType');

@@ -1,4 +1,5 @@
 import { memoize } from 'es-toolkit/function';
+import { isColumnField } from '../../domain/columnTargets';
 import { createBlankLicense, type License } from '../../domain/license';
 import {
   isWithinLength,
@@ -6,10 +7,9 @@ import {
   MAX_NAME_LENGTH,
 } from '../../domain/limits';
 import type { Currency } from '../../domain/money';
+import { forEachChunk, type Task } from '../../services/task';
 import type { ImportData, ImportedCategory, LicenseRow } from '../importData';
 import type { TableRow, TableSource } from '../importSource';
-import { forEachChunk, type Task } from '../task';
-import { isColumnField } from './columnTargets';
 import { partitionRows } from './partitionRows';
 import { createQuestionnaire } from './questions';
 import { createDateReader } from './readDates';

@@ -1,12 +1,12 @@
 import { zipWith } from 'es-toolkit/array';
 import { z } from 'zod';
+import { KEY_FIELDS, KEY_LABEL_FIELDS } from '../../domain/columnTargets';
 import {
   CUSTOM_FIELD_TYPES,
   isValidCustomValue,
   WEB_URL_PATTERN,
 } from '../../domain/customField';
 import { isWithinLength, MAX_KEY_LENGTH } from '../../domain/limits';
-import { KEY_FIELDS, KEY_LABEL_FIELDS } from './columnTargets';
 import type { RowDraft } from './RowDraft';
 
 const KEY_COLUMNS = zipWith(

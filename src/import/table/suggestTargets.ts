@@ -1,11 +1,11 @@
-import { foldText } from '../../domain/foldText';
-import type { Table } from '../importSource';
 import {
   COLUMN_FIELDS,
   KEY_FIELDS,
   type ColumnField,
   type ColumnTarget,
-} from './columnTargets';
+} from '../../domain/columnTargets';
+import { foldText } from '../../domain/foldText';
+import type { Table } from '../importSource';
 import type { HeaderSpellings } from './headerSpellings';
 import { normalizeKeyword, parseBilling, parseItemType } from './keywords';
 

@@ -1,5 +1,5 @@
+import type { ColumnTarget } from '../../domain/columnTargets';
 import type { Table } from '../importSource';
-import type { ColumnTarget } from './columnTargets';
 import type { Answers } from './questions';
 
 /** What the user can change about the reading of a table. */

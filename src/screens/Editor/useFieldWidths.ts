@@ -9,7 +9,8 @@ export function useFieldWidths() {
   const createStyle = (basis: number, flexGrow: number) => ({
     flexBasis: basis * fontScale,
     flexGrow,
-    flexShrink: 1,
+    // With flexShrink instead, Yoga ignores the basis of a lone growing child.
+    maxWidth: '100%' as const,
   });
   return {
     narrow: createStyle(100, 1),

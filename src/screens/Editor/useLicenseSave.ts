@@ -4,6 +4,7 @@ import { getErrorCode } from '../../domain/errors';
 import type { License } from '../../domain/license';
 import { MAX_LICENSE_BYTES } from '../../domain/limits';
 import { useFormatters } from '../../i18n/useFormatters';
+import { logFailure } from '../../services/logFailure';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppStore } from '../../store/hooks';
 import { selectVisibleLicenses } from '../../store/selectors/list';
@@ -39,11 +40,7 @@ export function useLicenseSave(baseline: License, isNew: boolean) {
       setIsSaved(true);
     } catch (error) {
       const errorCode = getErrorCode(error);
-      logger.logError({
-        operation: 'saveLicense',
-        errorCode,
-        recordId: baseline.id,
-      });
+      logFailure(logger, 'saveLicense', error, baseline.id);
       const knownCode = ERROR_CODES.find(code => code === errorCode);
       setSaveError(
         t(`editor.saveErrors.${knownCode ?? 'unknown'}`, {

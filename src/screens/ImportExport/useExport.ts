@@ -4,6 +4,7 @@ import { useOverlay } from '../../components/Overlay/OverlayContext';
 import { getErrorCode } from '../../domain/errors';
 import type { MissingFile } from '../../export/writeBackup';
 import { useTask } from '../../hooks/useTask';
+import { logFailure } from '../../services/logFailure';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsLocked } from '../../store/selectors/lock';
@@ -64,7 +65,7 @@ export function useExport() {
       }
     } catch (error) {
       const errorCode = getErrorCode(error);
-      logger.logError({ operation: 'exportLibrary', errorCode });
+      logFailure(logger, 'exportLibrary', error);
       const cause =
         errorCode === 'diskFull' || errorCode === 'backupTooLarge'
           ? errorCode

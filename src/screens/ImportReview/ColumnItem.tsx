@@ -3,10 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
 import { SelectField } from '../../components/SelectField/SelectField';
-import {
-  COLUMN_FIELDS,
-  type ColumnTarget,
-} from '../../import/table/columnTargets';
+import { COLUMN_FIELDS, type ColumnTarget } from '../../domain/columnTargets';
 import { useIsTextLarge } from '../../styles/layout';
 import { useStyles } from './styles';
 

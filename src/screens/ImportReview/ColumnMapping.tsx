@@ -5,8 +5,8 @@ import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SwitchRow } from '../../components/SwitchRow/SwitchRow';
+import { assignTarget } from '../../domain/columnTargets';
 import type { Table } from '../../import/importSource';
-import { assignTarget } from '../../import/table/columnTargets';
 import { isSecretHeader } from '../../import/table/suggestTargets';
 import {
   applyHeaderSetting,

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTask } from '../../hooks/useTask';
-import { throwIfCancelled, type Task } from '../../import/task';
 import { logFailure } from '../../services/logFailure';
 import { useServices } from '../../services/ServicesContext';
+import { throwIfCancelled, type Task } from '../../services/task';
 
 type Work<Value> = (task: Task) => Promise<Value>;
 

@@ -1,5 +1,5 @@
-import type { AssetTransfer } from '../../sync/assetTransfers';
 import { isStopped } from '../../sync/syncStatus';
+import type { AssetTransfer } from '../../sync/transferStatus';
 import type { RootState } from '../store';
 
 export type { AssetTransfer };

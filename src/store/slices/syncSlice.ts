@@ -4,8 +4,8 @@ import {
   original,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type { AssetTransfers } from '../../sync/assetTransfers';
 import type { SyncSummary } from '../../sync/syncStatus';
+import type { AssetTransfers } from '../../sync/transferStatus';
 
 interface SyncState {
   summary: SyncSummary;

@@ -1,4 +1,5 @@
 import { strFromU8 } from 'fflate';
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { buildKey, buildLicense } from '../../../test/support/builders';
 import { launchStore } from '../../../test/support/launchStore';
 import {
@@ -6,7 +7,6 @@ import {
   listStoredPaths,
   storeTestFile,
 } from '../../../test/support/transfer';
-import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { EXPORT_FORMATS, exportLibrary } from './export';
 
 const launchWithLicense = (fields = {}) =>

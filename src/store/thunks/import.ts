@@ -1,7 +1,7 @@
 import { buildUndoChanges } from '../../import/buildUndoChanges';
 import { commitImport, type ImportResult } from '../../import/commitImport';
 import type { Review } from '../../import/reviewImport';
-import type { Task } from '../../import/task';
+import type { Task } from '../../services/task';
 import { recordsChanged } from '../slices/librarySlice';
 import type { AppThunk } from '../store';
 import { commitLocalChanges } from './commitLocalChanges';

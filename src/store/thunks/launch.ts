@@ -3,7 +3,7 @@ import { migrateDatabase } from '../../database/migrations';
 import { loadLibrary } from '../../database/recordRepository';
 import { getErrorCode } from '../../domain/errors';
 import { cleanUpStorage } from '../../files/cleanUpStorage';
-import { catchAndLog } from '../../services/logFailure';
+import { catchAndLog, logFailure } from '../../services/logFailure';
 import type { BackgroundTask } from '../listeners';
 import { libraryLoaded } from '../slices/librarySlice';
 import { launchStatusChanged } from '../slices/sessionSlice';
@@ -27,7 +27,7 @@ export function launchApp(): AppThunk<Promise<void>> {
       dispatch(libraryLoaded(await database.runTransaction(loadLibrary)));
     } catch (error) {
       const errorCode = getErrorCode(error);
-      logger.logError({ operation: 'launchApp', errorCode });
+      logFailure(logger, 'launchApp', error);
       dispatch(
         launchStatusChanged(
           errorCode === 'databaseTooNew' ? errorCode : 'failed',

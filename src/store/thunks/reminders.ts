@@ -1,9 +1,9 @@
-import { getErrorCode } from '../../domain/errors';
 import { createCoalescedRunner } from '../../reminders/createCoalescedRunner';
 import {
   updateReminders,
   type ReminderInput,
 } from '../../reminders/updateReminders';
+import { logFailure } from '../../services/logFailure';
 import { subscribeToActions, type BackgroundTask } from '../listeners';
 import { selectLicenses } from '../selectors/library';
 import { selectLicensesByName } from '../selectors/list';
@@ -81,8 +81,7 @@ export function startReminders(): BackgroundTask {
         mayHaveDeliveredNames = !lockEnabled;
         dispatch(schedulingSucceeded());
       } catch (error) {
-        const errorCode = getErrorCode(error);
-        logger.logError({ operation: 'scheduleReminders', errorCode });
+        logFailure(logger, 'scheduleReminders', error);
         dispatch(schedulingFailed());
       }
     }

@@ -1,6 +1,6 @@
 import { queueAssetTransfers } from '../../database/assetRepository';
-import { readAssetTransfers } from '../../sync/assetTransfers';
 import { startSyncEngine } from '../../sync/startSyncEngine';
+import { readAssetTransfers } from '../../sync/transferStatus';
 import { subscribeToActions, type BackgroundTask } from '../listeners';
 import { recordsChanged } from '../slices/librarySlice';
 import {
