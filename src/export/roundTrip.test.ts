@@ -145,7 +145,7 @@ async function describeLibrary({ services }, omittedFields = []) {
 
 const LATER_FIELDS = { addedLater: { seats: [1, 'two'] } };
 
-it('CSV returns every field that it carries, with LF line ends', async () => {
+test('CSV returns every field that it carries, with LF line ends', async () => {
   const text = anyText.map(value => value.replace(/\r\n?/g, '\n'));
   const omittedFields = ['id', 'categoryId', 'createdAt', 'colorHex'];
 
@@ -163,7 +163,7 @@ it('CSV returns every field that it carries, with LF line ends', async () => {
   );
 });
 
-it('JSON returns every field but the ids, those of later releases included', async () => {
+test('JSON returns every field but the ids, those of later releases included', async () => {
   await fc.assert(
     fc.asyncProperty(
       createLibraryArbitrary(anyText, LATER_FIELDS),
@@ -181,7 +181,7 @@ it('JSON returns every field but the ids, those of later releases included', asy
   );
 });
 
-it('a backup returns the same library with identical files', async () => {
+test('a backup returns the same library with identical files', async () => {
   const listAssets = ({ services }) =>
     new Map(
       [...services.fileStore.files].filter(([path]) =>

@@ -34,7 +34,7 @@ async function launchWithEntries(entries) {
   return device;
 }
 
-it.each(['bundlehunt', 'keykeeper', 'csv', 'keyfolio'])(
+test.each(['bundlehunt', 'keykeeper', 'csv', 'keyfolio'])(
   'refuses a %s file over the text limit without reading it',
   async formatId => {
     await expect(
@@ -49,7 +49,7 @@ it.each(['bundlehunt', 'keykeeper', 'csv', 'keyfolio'])(
   },
 );
 
-it('refuses a directory', async () => {
+test('refuses a directory', async () => {
   await expect(
     readFileWithInfo('csv', { sizeBytes: 0, isDirectory: true }),
   ).rejects.toMatchObject({
@@ -57,13 +57,13 @@ it('refuses a directory', async () => {
   });
 });
 
-it('accepts exactly the row limit', async () => {
+test('accepts exactly the row limit', async () => {
   const { rows } = await readContent(`Name\n${'A\n'.repeat(MAX_ROW_COUNT)}`);
 
   expect(rows.length).toBe(MAX_ROW_COUNT);
 });
 
-it('refuses one row over the limit', async () => {
+test('refuses one row over the limit', async () => {
   await expect(
     readContent(`Name\n${'A\n'.repeat(MAX_ROW_COUNT + 1)}`),
   ).rejects.toMatchObject({
@@ -71,7 +71,7 @@ it('refuses one row over the limit', async () => {
   });
 });
 
-it('refuses JSON with more licenses than the row limit', async () => {
+test('refuses JSON with more licenses than the row limit', async () => {
   const json = JSON.stringify({
     format: 'keyfolio',
     formatVersion: 1,
@@ -84,7 +84,7 @@ it('refuses JSON with more licenses than the row limit', async () => {
   ).rejects.toMatchObject({ code: 'tooManyRows' });
 });
 
-it('refuses one column over the limit', async () => {
+test('refuses one column over the limit', async () => {
   await expect(
     readContent(`Name${',x'.repeat(MAX_COLUMN_COUNT)}\nA`),
   ).rejects.toMatchObject({
@@ -92,7 +92,7 @@ it('refuses one column over the limit', async () => {
   });
 });
 
-it.each([
+test.each([
   ['1pux', 'export.data', MAX_TEXT_BYTES],
   ['keyfolio', 'library.json', MAX_BACKUP_JSON_BYTES],
 ])(
@@ -108,7 +108,7 @@ it.each([
   },
 );
 
-it('refuses an archive that lists one name twice', async () => {
+test('refuses an archive that lists one name twice', async () => {
   const entry = { name: 'export.data', sizeBytes: 1 };
   const device = await launchWithEntries([entry, entry]);
 
@@ -119,7 +119,7 @@ it('refuses an archive that lists one name twice', async () => {
   });
 });
 
-it('refuses an archive whose files add up to more than the limit', async () => {
+test('refuses an archive whose files add up to more than the limit', async () => {
   const device = await launchStore();
   const { zipArchive } = device.services;
   const documentIds = Array.from({ length: 401 }, (_, index) => `doc${index}`);

@@ -5,7 +5,7 @@ import { renderApp } from '../support/renderApp';
 import { openDestination, pressButton } from '../support/screenActions';
 import { pickImportFile, readFixture } from '../support/transfer';
 
-it('acceptance 8: imports 4 of 5 rows, creates their categories and reports 1 skipped row', async () => {
+test('acceptance 8: imports 4 of 5 rows, creates their categories and reports 1 skipped row', async () => {
   const app = await renderApp();
   await pickImportFile(app, 'BundleHunt', readFixture('bundlehunt'));
   await screen.findByText('Import 4 licenses');
@@ -29,7 +29,7 @@ it('acceptance 8: imports 4 of 5 rows, creates their categories and reports 1 sk
   ]);
 });
 
-it('acceptance 9: exports JSON that parses and holds 2 licenses with their keys', async () => {
+test('acceptance 9: exports JSON that parses and holds 2 licenses with their keys', async () => {
   const { services, user } = await renderApp({
     licenses: [
       buildLicense({ name: 'Alpha', keys: [buildKey('A-1'), buildKey('A-2')] }),

@@ -45,7 +45,7 @@ function runBeforeCall(service, method, action) {
   };
 }
 
-it('restores a backup although sync downloads its file meanwhile', async () => {
+test('restores a backup although sync downloads its file meanwhile', async () => {
   const { cloud, backup } = await launchBackedUpMac();
   const phone = await launchPhoneWithoutFile(cloud);
   const review = await reviewContent(phone, backup, KEYFOLIO_OPTIONS);
@@ -56,7 +56,7 @@ it('restores a backup although sync downloads its file meanwhile', async () => {
   expect(readFile(phone.services, 'invoice')).toBe('invoice');
 });
 
-it('completes a download although a restore copies the file meanwhile', async () => {
+test('completes a download although a restore copies the file meanwhile', async () => {
   const { cloud, backup } = await launchBackedUpMac();
   const phone = await launchPhoneWithoutFile(cloud);
   runBeforeCall(phone.services.syncStore, 'getAsset', () =>
@@ -68,7 +68,7 @@ it('completes a download although a restore copies the file meanwhile', async ()
   expect(phone.getSummary().status).toBe('synced');
 });
 
-it('keeps a file that sync holds when a restore is cancelled', async () => {
+test('keeps a file that sync holds when a restore is cancelled', async () => {
   const { cloud, backup } = await launchBackedUpMac();
   const phone = await launchPhoneWithoutFile(cloud);
   const review = await reviewContent(phone, backup, KEYFOLIO_OPTIONS);
@@ -88,7 +88,7 @@ it('keeps a file that sync holds when a restore is cancelled', async () => {
   expect(readFile(phone.services, 'invoice')).toBe('invoice');
 });
 
-it('keeps the licenses in the cloud when a restore before the first sync is undone', async () => {
+test('keeps the licenses in the cloud when a restore before the first sync is undone', async () => {
   const { cloud, mac, backup } = await launchBackedUpMac();
   const phone = await launchDevice(null);
   phone.shiftClock(60_000);
@@ -101,7 +101,7 @@ it('keeps the licenses in the cloud when a restore before the first sync is undo
   expect(mac.getLicense()).toBeDefined();
 });
 
-it('keeps a restored license that sync has also delivered when the restore is undone', async () => {
+test('keeps a restored license that sync has also delivered when the restore is undone', async () => {
   const { cloud, mac, backup } = await launchBackedUpMac();
   const phone = await launchDevice(null);
   phone.shiftClock(60_000);
@@ -115,7 +115,7 @@ it('keeps a restored license that sync has also delivered when the restore is un
   expect(mac.getLicense()).toBeDefined();
 });
 
-it('keeps a later category name when an older JSON export is imported before the first sync', async () => {
+test('keeps a later category name when an older JSON export is imported before the first sync', async () => {
   const cloud = createFakeCloud();
   const mac = await launchDevice(cloud);
   const fields = { name: 'Earlier', colorHex: '#32C4DE' };

@@ -60,7 +60,7 @@ function getRefusalMessage(work) {
 }
 
 describe('a backup', () => {
-  it('whose files are listed at over 20 GB names the limit, and extracts none', async () => {
+  test('whose files are listed at over 20 GB names the limit, and extracts none', async () => {
     const device = await launchWithListedSize('files/', 50_000_000);
     const backup = buildBackupWithFiles(range(401).map(String));
 
@@ -72,7 +72,7 @@ describe('a backup', () => {
     expect(device.extractedNames).toEqual(['library.json']);
   });
 
-  it('whose JSON is listed at over 200 MB names the limit, and extracts nothing', async () => {
+  test('whose JSON is listed at over 200 MB names the limit, and extracts nothing', async () => {
     const device = await launchWithListedSize('library.json', 200_000_001);
 
     const message = await getRefusalMessage(
@@ -83,7 +83,7 @@ describe('a backup', () => {
     expect(device.extractedNames).toEqual([]);
   });
 
-  it('with a file listed at over 50 MB warns, and does not extract it', async () => {
+  test('with a file listed at over 50 MB warns, and does not extract it', async () => {
     const device = await launchWithListedSize('files/', 50_000_001);
     const backup = buildBackupWithFiles(['large']);
 
@@ -95,7 +95,7 @@ describe('a backup', () => {
     expect(device.extractedNames).toEqual(['library.json']);
   });
 
-  it('whose JSON is larger than listed is refused before the JSON is read', async () => {
+  test('whose JSON is larger than listed is refused before the JSON is read', async () => {
     const device = await launchWithListedSize('library.json', 1);
     const readBytes = jest.spyOn(device.services.fileStore, 'readBytes');
 
@@ -109,7 +109,7 @@ describe('a backup', () => {
     );
   });
 
-  it('whose files are larger than listed stops at the first 20, and leaves nothing', async () => {
+  test('whose files are larger than listed stops at the first 20, and leaves nothing', async () => {
     const device = await launchWithListedSize('files/', 1);
     const backup = buildBackupWithFiles(range(100).map(String));
 
@@ -123,7 +123,7 @@ describe('a backup', () => {
     expect((await readLibrary(device.services)).license).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['over 500 KB', { notes: 'é'.repeat(250_000) }, 'licenseTooLarge'],
     [
       'with a name of 201 characters',
@@ -148,7 +148,7 @@ describe('a backup', () => {
     },
   );
 
-  it('whose JSON would exceed 200 MB is not written', async () => {
+  test('whose JSON would exceed 200 MB is not written', async () => {
     const device = await launchStore({ licenses: [buildLicense()] });
     device.services.fileStore.getFileInfo = async () => ({
       sizeBytes: 200_000_001,
@@ -161,7 +161,7 @@ describe('a backup', () => {
   });
 });
 
-it('refuses a 1PUX archive of over 100,000 items, and names the limit', async () => {
+test('refuses a 1PUX archive of over 100,000 items, and names the limit', async () => {
   const items = Array(100_001).fill({ categoryUuid: '100' });
   const archive = buildZip({
     'export.data': JSON.stringify({ accounts: [{ vaults: [{ items }] }] }),
@@ -174,7 +174,7 @@ it('refuses a 1PUX archive of over 100,000 items, and names the limit', async ()
   expect(message).toContain('more than 100,000 rows');
 });
 
-it.each([
+test.each([
   ['an attachment', stageFile],
   ['an icon', stageIconFile],
 ])(

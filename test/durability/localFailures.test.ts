@@ -54,7 +54,7 @@ describe.each(Object.entries(LOCAL_SCENARIOS))('%s', (_title, prepare) => {
     reference = await runScenario(prepare, null);
   });
 
-  it('changes the library and stores every file when nothing fails', () => {
+  test('changes the library and stores every file when nothing fails', () => {
     const { before, after, error, outcome } = reference;
 
     expect(error).toBeNull();
@@ -63,7 +63,7 @@ describe.each(Object.entries(LOCAL_SCENARIOS))('%s', (_title, prepare) => {
     expect(outcome).toEqual(buildExpectedOutcome(after));
   });
 
-  it.each(FAILURE_MODES)(
+  test.each(FAILURE_MODES)(
     'either completes, or rejects and changes nothing, on any %s',
     async mode => {
       for (const [index, operation] of reference.operations.entries()) {

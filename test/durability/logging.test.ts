@@ -120,7 +120,7 @@ const FAILING_FLOWS = {
   },
 };
 
-it.each(Object.entries(FAILING_FLOWS))(
+test.each(Object.entries(FAILING_FLOWS))(
   'logs a failure of %s without a name, key or password',
   async (operation, runFlow) => {
     const { services } = await runFlow();
@@ -151,7 +151,7 @@ async function runBackgroundWork(failure) {
   return { operations, entries: services.logger.entries };
 }
 
-it('logs no name, key or password when any background operation fails', async () => {
+test('logs no name, key or password when any background operation fails', async () => {
   const { operations } = await runBackgroundWork(null);
   const entries = [];
 

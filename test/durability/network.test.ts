@@ -33,13 +33,13 @@ function listMatchingSources(directory, fileNamePattern, contentPattern) {
     );
 }
 
-it('has no TypeScript that names a network API', () => {
+test('has no TypeScript that names a network API', () => {
   expect(listMatchingSources('src', /\.tsx?$/, TYPESCRIPT_NETWORK_API)).toEqual(
     [],
   );
 });
 
-it.each(['modules', 'ios/Keyfolio'])(
+test.each(['modules', 'ios/Keyfolio'])(
   'has no Swift in %s that names a network API besides CloudKit',
   directory => {
     expect(
@@ -56,7 +56,7 @@ describe('the running app', () => {
     NETWORK_GLOBALS.forEach(name => (globalThis[name] = sendRequest));
   });
 
-  it('sends no request while a license is opened, edited and synced', async () => {
+  test('sends no request while a license is opened, edited and synced', async () => {
     const services = createTestServices();
     const cloud = services.syncStore.signIn(services.fileStore);
     const { user } = await renderApp({ services, licenses: [LICENSE] });
@@ -72,7 +72,7 @@ describe('the running app', () => {
     expect(sendRequest).not.toHaveBeenCalled();
   });
 
-  it('sends no request during an import', async () => {
+  test('sends no request during an import', async () => {
     const app = await renderApp();
 
     await pickImportFile(app, 'BundleHunt', readFixture('bundlehunt'));
@@ -83,7 +83,7 @@ describe('the running app', () => {
     expect(sendRequest).not.toHaveBeenCalled();
   });
 
-  it('sends no request during a backup', async () => {
+  test('sends no request during a backup', async () => {
     const { user } = await renderApp({ licenses: [LICENSE] });
 
     await openDestination(user, 'Import & export');
@@ -94,7 +94,7 @@ describe('the running app', () => {
     expect(sendRequest).not.toHaveBeenCalled();
   });
 
-  it('loads no remote image for a license with a website', async () => {
+  test('loads no remote image for a license with a website', async () => {
     const { user } = await renderApp({ licenses: [LICENSE] });
 
     await openLicense(user, LICENSE.name);

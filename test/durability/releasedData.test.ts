@@ -79,7 +79,7 @@ function removeIdsAndFiles(license) {
 }
 
 describe('the database', () => {
-  it('opens with every record, revision, queued change and file', async () => {
+  test('opens with every record, revision, queued change and file', async () => {
     const services = await createReleasedDevice();
 
     const { store } = await launchStore({ services });
@@ -112,7 +112,7 @@ describe('the database', () => {
     });
   });
 
-  it('restores its deleted license, and not its purged one', async () => {
+  test('restores its deleted license, and not its purged one', async () => {
     const services = await createReleasedDevice();
     const { store } = await launchStore({ services });
 
@@ -126,7 +126,7 @@ describe('the database', () => {
     );
   });
 
-  it('resumes sync with its account, and changes no license', async () => {
+  test('resumes sync with its account, and changes no license', async () => {
     const services = await createReleasedDevice();
 
     const device = await launchDevice(createReleasedCloud(), services);
@@ -140,7 +140,7 @@ describe('the database', () => {
 });
 
 describe('the cloud records', () => {
-  it('give a new device every record and file', async () => {
+  test('give a new device every record and file', async () => {
     const { services } = await launchDevice(createReleasedCloud());
 
     expect(await readStoredState(services)).toEqual({
@@ -151,7 +151,7 @@ describe('the cloud records', () => {
     });
   });
 
-  it('give a new device every tombstone', async () => {
+  test('give a new device every tombstone', async () => {
     const { services } = await launchDevice(createReleasedCloud());
 
     expect(
@@ -168,7 +168,7 @@ describe('the cloud records', () => {
 });
 
 describe('the backup', () => {
-  it('restores every record and file', async () => {
+  test('restores every record and file', async () => {
     const { services } = await importReleasedFile('backup.zip');
 
     const { library, files } = await readStoredState(services);
@@ -176,7 +176,7 @@ describe('the backup', () => {
     expect(files).toEqual(FILE_CONTENTS);
   });
 
-  it('restores the time of each edit', async () => {
+  test('restores the time of each edit', async () => {
     const { services } = await importReleasedFile('backup.zip');
 
     expect(
@@ -193,7 +193,7 @@ describe('the backup', () => {
 });
 
 describe('the exports', () => {
-  it('JSON imports every field but the ids and files', async () => {
+  test('JSON imports every field but the ids and files', async () => {
     const { store } = await importReleasedFile('export.json');
 
     const { library } = store.getState();
@@ -206,7 +206,7 @@ describe('the exports', () => {
     ]);
   });
 
-  it('CSV imports every field that it carries', async () => {
+  test('CSV imports every field that it carries', async () => {
     const { store } = await importReleasedFile('export.csv');
 
     const { license, category } = store.getState().library;
@@ -230,7 +230,7 @@ describe('the device storage', () => {
     return launchStore({ services });
   }
 
-  it('loads every setting', async () => {
+  test('loads every setting', async () => {
     const { store } = await launchWithDeviceStorage();
 
     expect(store.getState().settings).toMatchObject({
@@ -248,7 +248,7 @@ describe('the device storage', () => {
     });
   });
 
-  it('accepts the password', async () => {
+  test('accepts the password', async () => {
     const { store } = await launchWithDeviceStorage();
 
     expect(await store.dispatch(verifyPassword('open sesame'))).toBe('correct');

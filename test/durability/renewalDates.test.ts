@@ -21,7 +21,7 @@ async function listValidationIssues(services) {
   );
 }
 
-it('stores no expiry before the purchase when a renewal is undone', async () => {
+test('stores no expiry before the purchase when a renewal is undone', async () => {
   const renewed = buildSubscription({
     purchaseDate: '2027-01-10',
     expiryDate: '2027-02-10',
@@ -36,7 +36,7 @@ it('stores no expiry before the purchase when a renewal is undone', async () => 
   expect(await listValidationIssues(services)).toEqual([]);
 });
 
-it('stores no invalid date when a subscription is renewed past the last date', async () => {
+test('stores no invalid date when a subscription is renewed past the last date', async () => {
   const license = buildSubscription({ expiryDate: LAST_DATE });
   const { services, store } = await launchStore({ licenses: [license] });
 
@@ -49,7 +49,7 @@ it('stores no invalid date when a subscription is renewed past the last date', a
   expect(await listValidationIssues(services)).toEqual([]);
 });
 
-it('reminds of other licenses although one auto-renews on the last date', async () => {
+test('reminds of other licenses although one auto-renews on the last date', async () => {
   const { services, store } = await launchStore({
     licenses: [
       buildSubscription({ expiryDate: LAST_DATE, autoRenews: true }),

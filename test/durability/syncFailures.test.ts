@@ -94,7 +94,7 @@ describe.each(SCENARIOS)('$title', scenario => {
     reference = await runScenario(scenario, null);
   });
 
-  it('converges in one cycle when nothing fails', () => {
+  test('converges in one cycle when nothing fails', () => {
     const { before, after, retried } = reference;
 
     expect(after.library).not.toEqual(before.library);
@@ -113,7 +113,7 @@ describe.each(SCENARIOS)('$title', scenario => {
       }
     });
 
-    it('holds each license as before or as after', () => {
+    test('holds each license as before or as after', () => {
       const versions = [reference.before, reference.after].map(
         state => state.library.license,
       );
@@ -128,13 +128,13 @@ describe.each(SCENARIOS)('$title', scenario => {
       }
     });
 
-    it('shows what the database holds', () => {
+    test('shows what the database holds', () => {
       for (const { label, after, displayedLibrary } of runs) {
         expect([label, displayedLibrary]).toEqual([label, after.library]);
       }
     });
 
-    it('holds each file whole, or shows that it has not arrived', () => {
+    test('holds each file whole, or shows that it has not arrived', () => {
       for (const { label, after, transfers } of runs) {
         const damagedIds = Object.entries(after.files)
           .filter(([id, text]) => (text ? text !== id : !transfers[id]))
@@ -144,7 +144,7 @@ describe.each(SCENARIOS)('$title', scenario => {
       }
     });
 
-    it('reaches the same state on both devices in the next cycle', () => {
+    test('reaches the same state on both devices in the next cycle', () => {
       for (const { label, retried } of runs) {
         expect([label, retried]).toEqual([label, reference.retried]);
       }

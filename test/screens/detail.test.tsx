@@ -5,7 +5,7 @@ import {
   buildSubscription,
   readLibrary,
 } from '../support/builders';
-import { renderApp } from '../support/renderApp';
+import { advanceTime, renderApp } from '../support/renderApp';
 import {
   listRowNames,
   openLicense,
@@ -96,15 +96,27 @@ test('Undo brings a deleted license back', async () => {
 });
 
 test('monthly renewals from 31 January give 28 February, then 31 March', async () => {
-  const { user } = await renderDetail(
+  const { services, user } = await renderDetail(
     buildSubscription({ expiryDate: '2027-01-31' }),
   );
 
   await pressButton(user, 'Mark as renewed');
   expect(screen.getByText('Renewed until Feb 28, 2027')).toBeOnTheScreen();
+  await advanceTime(services, 1000);
   await pressButton(user, 'Mark as renewed');
 
   expect(screen.getByText('Mar 31, 2027')).toBeOnTheScreen();
+});
+
+test('a double tap renews once', async () => {
+  const { services, user } = await renderDetail(
+    buildSubscription({ expiryDate: '2027-01-31' }),
+  );
+
+  await pressButton(user, 'Mark as renewed');
+  await pressButton(user, 'Mark as renewed');
+
+  expect(await readExpiryDate(services)).toBe('2027-02-28');
 });
 
 test('Undo takes a renewal back', async () => {

@@ -36,7 +36,7 @@ async function confirmImport({ user, services }, label = 'Import 1 license') {
 describe('the review', () => {
   const AMBIGUOUS = 'Name,Purchase Date\nAlpha,03/04/2026';
 
-  it('blocks the import while the date order is open', async () => {
+  test('blocks the import while the date order is open', async () => {
     await openReview(AMBIGUOUS);
 
     expect(
@@ -44,7 +44,7 @@ describe('the review', () => {
     ).toBeDisabled();
   });
 
-  it('imports with the chosen date order', async () => {
+  test('imports with the chosen date order', async () => {
     const app = await openReview(AMBIGUOUS);
 
     await pressButton(app.user, 'Day first · Apr 3, 2026');
@@ -54,7 +54,7 @@ describe('the review', () => {
     ]);
   });
 
-  it('shows a warning on its row', async () => {
+  test('shows a warning on its row', async () => {
     await openReview('Name,Price\nAlpha,CA$20');
 
     expect(
@@ -64,7 +64,7 @@ describe('the review', () => {
     ).toBeOnTheScreen();
   });
 
-  it('shows the fields of a row when it is pressed', async () => {
+  test('shows the fields of a row when it is pressed', async () => {
     const { user } = await openReview('Name,Key\nAlpha,0042-A');
 
     await pressButton(user, /^Alpha,/);
@@ -72,7 +72,7 @@ describe('the review', () => {
     expect(screen.getByText('0042-A')).toBeOnTheScreen();
   });
 
-  it('imports a duplicate on request', async () => {
+  test('imports a duplicate on request', async () => {
     const licenses = [buildLicense({ name: 'Alpha', keys: [buildKey('A1')] })];
     const app = await openReview('Name,Key\nAlpha,A1', { licenses });
 
@@ -81,7 +81,7 @@ describe('the review', () => {
     expect(await confirmImport(app)).toHaveLength(2);
   });
 
-  it('imports with a corrected column mapping', async () => {
+  test('imports with a corrected column mapping', async () => {
     const app = await openReview('Name,Unlock\nAlpha,A1');
 
     await pressButton(app.user, 'Columns');
@@ -94,7 +94,7 @@ describe('the review', () => {
     ]);
   });
 
-  it('shows the result when Back comes too late to cancel', async () => {
+  test('shows the result when Back comes too late to cancel', async () => {
     const { services, user } = await openReview('Name\nAlpha');
     const { runTransaction } = services.database;
     let finishCommit;
@@ -114,7 +114,7 @@ describe('the review', () => {
     expect(await screen.findByText('Import complete')).toBeOnTheScreen();
   });
 
-  it('says why an import failed', async () => {
+  test('says why an import failed', async () => {
     const { services, user } = await openReview('Name\nAlpha');
     services.database.runTransaction = () =>
       Promise.reject(new CodedError('diskFull', 'The disk is full'));
@@ -128,7 +128,7 @@ describe('the review', () => {
 });
 
 describe('a file of another format', () => {
-  it('is refused with the cause', async () => {
+  test('is refused with the cause', async () => {
     await openReview(Buffer.from('Name\nGröße', 'latin1'));
 
     expect(
@@ -137,7 +137,7 @@ describe('a file of another format', () => {
     expect(screen.getByText(/save it as “CSV UTF-8”/)).toBeOnTheScreen();
   });
 
-  it('can be mapped by hand, its first row included', async () => {
+  test('can be mapped by hand, its first row included', async () => {
     const app = await openReview('Alpha,A1\nBeta,B1');
 
     await pressButton(app.user, 'Match columns myself');
@@ -154,7 +154,7 @@ describe('a file of another format', () => {
   });
 });
 
-it('undoes an import from its result', async () => {
+test('undoes an import from its result', async () => {
   const app = await openReview('Name\nAlpha');
   await confirmImport(app);
 
@@ -164,7 +164,7 @@ it('undoes an import from its result', async () => {
 });
 
 describe('export', () => {
-  it('sends nothing when the user declines unencrypted keys', async () => {
+  test('sends nothing when the user declines unencrypted keys', async () => {
     const { services, user } = await renderApp({ licenses: [buildLicense()] });
     await openDestination(user, 'Import & export');
 
@@ -174,7 +174,7 @@ describe('export', () => {
     expect(services.fileShare.sentFiles).toEqual([]);
   });
 
-  it('sends nothing when the app locks before the file is written', async () => {
+  test('sends nothing when the app locks before the file is written', async () => {
     const { services, user } = await renderUnlockedApp({
       licenses: [buildLicense()],
     });
@@ -195,7 +195,7 @@ describe('export', () => {
     expect(services.fileShare.sentFiles).toEqual([]);
   });
 
-  it('names a file that is not on this device before sending a backup', async () => {
+  test('names a file that is not on this device before sending a backup', async () => {
     const { user } = await renderApp({
       licenses: [buildLicense({ iconAssetId: 'remote-icon' })],
     });

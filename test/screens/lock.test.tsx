@@ -26,6 +26,15 @@ async function setLifecycleState(services, state) {
   await flushPromises();
 }
 
+test('nothing of the library renders before the lock setting is known', async () => {
+  const services = await createLockedServices();
+  services.settingsStorage.getItem = () => new Promise(() => undefined);
+
+  await renderApp({ services, licenses });
+
+  expect(screen.queryByText('Photo Editor', HIDDEN)).toBeNull();
+});
+
 describe('while locked', () => {
   test('the library is invisible and takes no touches', async () => {
     await renderLockedApp({ licenses });

@@ -68,6 +68,15 @@ test('Edit and Save change a license from the keyboard', async () => {
   expect(getLicenseRow('Gamma')).toBeSelected();
 });
 
+test('Cancel leaves Settings where it has a Back button', async () => {
+  const { services } = await renderApp({ ...library, width: 820 });
+  await sendMenuCommand(services, 'settings');
+
+  await sendMenuCommand(services, 'cancel');
+
+  expect(screen.getByText('Choose a license')).toBeOnTheScreen();
+});
+
 test('commands do nothing while the app is locked', async () => {
   const { services } = await renderApp({
     ...library,

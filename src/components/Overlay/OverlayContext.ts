@@ -41,8 +41,8 @@ export interface MenuOptions {
 }
 
 export interface DialogOptions {
-  /** When false, only the dialog's own `close` closes it. */
-  isDismissible?: boolean;
+  /** A press outside the dialog then leaves it open, and its text intact. */
+  hasInput?: boolean;
   /** Called however the dialog closes. */
   onClose?: () => void;
 }

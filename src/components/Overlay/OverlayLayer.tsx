@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { fadeIn } from './animations';
 import type { Layer } from './createOverlayController';
@@ -27,9 +27,9 @@ export function OverlayLayer({
       <Pressable
         role="button"
         aria-label={t('common.dismiss')}
-        aria-hidden={!layer.isDismissible}
+        aria-hidden={layer.hasInput}
         tabIndex={-1}
-        onPress={onDismiss}
+        onPress={layer.hasInput ? Keyboard.dismiss : onDismiss}
         style={[
           StyleSheet.absoluteFill,
           styles.scrim,

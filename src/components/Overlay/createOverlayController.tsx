@@ -11,7 +11,7 @@ import type {
 export interface Layer {
   id: number;
   kind: 'dialog' | 'menu';
-  isDismissible: boolean;
+  hasInput: boolean;
   render: RenderLayer;
   close: () => void;
 }
@@ -35,9 +35,9 @@ export function createOverlayController(
   function openLayer(
     kind: Layer['kind'],
     render: RenderLayer,
-    { isDismissible = true, onClose }: DialogOptions = {},
+    { hasInput = false, onClose }: DialogOptions = {},
   ) {
-    const layer = { id: nextId++, kind, isDismissible, render, close };
+    const layer = { id: nextId++, kind, hasInput, render, close };
     function close() {
       if (layers.includes(layer)) {
         setLayers(layers.filter(openedLayer => openedLayer !== layer));
@@ -73,10 +73,7 @@ export function createOverlayController(
         );
       }),
     closeTopLayer() {
-      const topLayer = layers[layers.length - 1];
-      if (topLayer?.isDismissible) {
-        topLayer.close();
-      }
+      layers[layers.length - 1]?.close();
     },
   };
 }

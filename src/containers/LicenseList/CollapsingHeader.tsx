@@ -10,7 +10,7 @@ import { AppText } from '../../components/AppText/AppText';
 import { TextScaleLimit } from '../../components/AppText/TextScaleLimit';
 import { GradientHeader } from '../../components/GradientHeader/GradientHeader';
 import { useAppSelector } from '../../store/hooks';
-import { selectLicenses } from '../../store/selectors/library';
+import { selectLicenseCount } from '../../store/selectors/library';
 import { selectStatusCounts } from '../../store/selectors/list';
 import { useTheme } from '../../styles/ThemeContext';
 import { DestinationButtons } from './DestinationButtons';
@@ -30,7 +30,7 @@ export const CollapsingHeader = memo(function CollapsingHeader({
   const { t } = useTranslation();
   const styles = useStyles();
   const { spacing } = useTheme();
-  const licenseCount = useAppSelector(state => selectLicenses(state).length);
+  const licenseCount = useAppSelector(selectLicenseCount);
   const attentionCount = useAppSelector(
     state => selectStatusCounts(state).attention,
   );

@@ -7,6 +7,7 @@ import { IconButton } from '../../components/IconButton/IconButton';
 import { useOverlay } from '../../components/Overlay/OverlayContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsLockEnabled } from '../../store/selectors/lock';
 import { lockApp } from '../../store/thunks/lock';
 import { destinationIcons } from '../navigationIcons';
 
@@ -27,7 +28,7 @@ export function DestinationButtons({ variant }: DestinationButtonsProps) {
   const dispatch = useAppDispatch();
   const { openRoute } = useAppNavigation();
   const { showMenu } = useOverlay();
-  const isLockEnabled = useAppSelector(state => state.settings.lockEnabled);
+  const isLockEnabled = useAppSelector(selectIsLockEnabled);
   const anchor = useRef<View>(null);
 
   function handleMenuPress() {

@@ -12,7 +12,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   selectCategories,
-  selectLicenses,
+  selectLicenseCount,
 } from '../../store/selectors/library';
 import {
   selectCategoryCounts,
@@ -40,7 +40,7 @@ export const Sidebar = memo(function Sidebar({ openRouteName }: SidebarProps) {
   const dispatch = useAppDispatch();
   const { openList, openRoute } = useAppNavigation();
   const currentScope = useAppSelector(selectScope);
-  const licenseCount = useAppSelector(state => selectLicenses(state).length);
+  const licenseCount = useAppSelector(selectLicenseCount);
   const categories = useAppSelector(selectCategories);
   const categoryCounts = useAppSelector(selectCategoryCounts);
   const statusCounts = useAppSelector(selectStatusCounts);

@@ -5,6 +5,7 @@ import { AppMark } from '../../components/AppMark/AppMark';
 import { AppText } from '../../components/AppText/AppText';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsLockEnabled } from '../../store/selectors/lock';
 import { lockApp } from '../../store/thunks/lock';
 import { useStyles } from './styles';
 
@@ -12,7 +13,7 @@ export function SidebarHeader() {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const isLockEnabled = useAppSelector(state => state.settings.lockEnabled);
+  const isLockEnabled = useAppSelector(selectIsLockEnabled);
   return (
     <View style={styles.brand}>
       <AppMark size={36} />

@@ -56,7 +56,7 @@ function changeDocument(backup, change) {
   return buildZip({ ...entries, 'library.json': JSON.stringify(document) });
 }
 
-it('keeps the time of the last edit on an empty device', async () => {
+test('keeps the time of the last edit on an empty device', async () => {
   const source = await createBackedUpDevice();
   const target = await launchStore();
   target.services.clock.advanceTime(3_600_000);
@@ -66,7 +66,7 @@ it('keeps the time of the last edit on an empty device', async () => {
   expect(await readUpdatedAt(target)).toBe(await readUpdatedAt(source));
 });
 
-it('restores when a license was last opened', async () => {
+test('restores when a license was last opened', async () => {
   const source = await createBackedUpDevice();
   await source.store.dispatch(recordLicenseAccess(source.license.id));
   const target = await launchStore();
@@ -78,7 +78,7 @@ it('restores when a license was last opened', async () => {
   );
 });
 
-it('never replaces a newer version', async () => {
+test('never replaces a newer version', async () => {
   const device = await createBackedUpDevice();
   await editNotes(device, 'Newer');
 
@@ -89,7 +89,7 @@ it('never replaces a newer version', async () => {
   ]);
 });
 
-it('revives a deleted license at the current time', async () => {
+test('revives a deleted license at the current time', async () => {
   const device = await createBackedUpDevice();
   await device.store.dispatch(deleteLicenses([device.license.id]));
   device.services.clock.advanceTime(60_000);
@@ -115,7 +115,7 @@ describe('with an older version in the library', () => {
     return { ...target, license: source.license, restoreBackup };
   }
 
-  it('replaces it', async () => {
+  test('replaces it', async () => {
     const device = await prepareOlderLibrary();
 
     await device.restoreBackup();
@@ -125,7 +125,7 @@ describe('with an older version in the library', () => {
     ]);
   });
 
-  it('keeps an edit made during the review', async () => {
+  test('keeps an edit made during the review', async () => {
     const device = await prepareOlderLibrary();
     device.services.clock.advanceTime(3_600_000);
     await editNotes(device, 'Newer');
@@ -137,7 +137,7 @@ describe('with an older version in the library', () => {
     ]);
   });
 
-  it('brings it back on undo', async () => {
+  test('brings it back on undo', async () => {
     const device = await prepareOlderLibrary();
     const result = await device.restoreBackup();
 
@@ -149,7 +149,7 @@ describe('with an older version in the library', () => {
   });
 });
 
-it('restores a missing file of a license that is up to date', async () => {
+test('restores a missing file of a license that is up to date', async () => {
   const device = await createBackedUpDevice();
   await device.services.fileStore.deletePath(device.assetPath);
 
@@ -160,7 +160,7 @@ it('restores a missing file of a license that is up to date', async () => {
   ]);
 });
 
-it('reports a file that the backup lacks', async () => {
+test('reports a file that the backup lacks', async () => {
   const device = await createBackedUpDevice();
   await device.services.fileStore.deletePath(device.assetPath);
 
@@ -172,7 +172,7 @@ it('reports a file that the backup lacks', async () => {
   expect(warnings).toEqual([{ code: 'fileNotIncluded', label: 'Invoice' }]);
 });
 
-it('restores a backup that was compressed again inside a directory', async () => {
+test('restores a backup that was compressed again inside a directory', async () => {
   const { backup, assetPath } = await createBackedUpDevice();
   const entries = Object.entries(unzipSync(backup)).map(([name, bytes]) => [
     `Keyfolio/${name}`,
@@ -185,7 +185,7 @@ it('restores a backup that was compressed again inside a directory', async () =>
   expect(listStoredPaths(target.services, '/library')).toEqual([assetPath]);
 });
 
-it('extracts no entry that the library does not refer to', async () => {
+test('extracts no entry that the library does not refer to', async () => {
   const { backup, assetPath } = await createBackedUpDevice();
   const archive = buildZip({
     ...unzipSync(backup),
@@ -203,7 +203,7 @@ it('extracts no entry that the library does not refer to', async () => {
   ).toEqual([assetPath]);
 });
 
-it('skips a license whose asset id is a path', async () => {
+test('skips a license whose asset id is a path', async () => {
   const { backup } = await createBackedUpDevice();
   const archive = changeDocument(backup, document => {
     document.licenses[0].attachments[0].assetId = '../../outside';
@@ -214,7 +214,7 @@ it('skips a license whose asset id is a path', async () => {
   expect(failedRows).toEqual([{ rowNumber: 1, reason: 'invalidRecord' }]);
 });
 
-it('refuses a file that is larger than the archive lists', async () => {
+test('refuses a file that is larger than the archive lists', async () => {
   const { backup } = await createBackedUpDevice();
   const target = await launchStore();
   const { zipArchive } = target.services;
@@ -229,7 +229,7 @@ it('refuses a file that is larger than the archive lists', async () => {
   });
 });
 
-it('deletes the copied files when the transaction fails', async () => {
+test('deletes the copied files when the transaction fails', async () => {
   const { backup } = await createBackedUpDevice();
   const target = await launchStore();
   const review = await reviewContent(target, backup, options);
@@ -243,7 +243,7 @@ it('deletes the copied files when the transaction fails', async () => {
   expect(listStoredPaths(target.services, '/library')).toEqual([]);
 });
 
-it('refuses a later format version', async () => {
+test('refuses a later format version', async () => {
   const { backup } = await createBackedUpDevice();
   const archive = changeDocument(backup, document => {
     document.formatVersion = 2;

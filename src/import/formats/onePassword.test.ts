@@ -31,7 +31,7 @@ const itemWithInvoice = buildItem([
   buildField('file', { file: { documentId: 'doc1', fileName: 'invoice.pdf' } }),
 ]);
 
-it('reads the fields of a software license', async () => {
+test('reads the fields of a software license', async () => {
   const item = buildItem([
     buildField('reg_code', { string: '0042-DW' }),
     buildField('reg_email', { email: { email_address: 'ada@example.com' } }),
@@ -55,7 +55,7 @@ it('reads the fields of a software license', async () => {
   ]);
 });
 
-it('reads the plain email of an older export', async () => {
+test('reads the plain email of an older export', async () => {
   const item = buildItem([
     buildField('reg_email', { email: 'ada@example.com' }),
   ]);
@@ -65,7 +65,7 @@ it('reads the plain email of an older export', async () => {
   expect(licenses[0].licenseeEmail).toBe('ada@example.com');
 });
 
-it('keeps two fields with the same title', async () => {
+test('keeps two fields with the same title', async () => {
   const item = buildItem([
     buildField('a', { string: '1' }, 'seat'),
     buildField('b', { string: '2' }, 'seat'),
@@ -79,7 +79,7 @@ it('keeps two fields with the same title', async () => {
   ]);
 });
 
-it('leaves out the password and one-time code of a license', async () => {
+test('leaves out the password and one-time code of a license', async () => {
   const item = buildItem([
     buildField('a', { concealed: 'hunter2' }, 'Password'),
     buildField('b', { totp: 'otpauth://totp/x' }, 'code'),
@@ -90,7 +90,7 @@ it('leaves out the password and one-time code of a license', async () => {
   expect(licenses[0].customFields).toEqual([]);
 });
 
-it('counts a login as skipped', async () => {
+test('counts a login as skipped', async () => {
   const login = buildItem([], { categoryUuid: '001' });
 
   const { failedRows } = await readContent(
@@ -101,7 +101,7 @@ it('counts a login as skipped', async () => {
   expect(failedRows).toEqual([{ rowNumber: 2, reason: 'notLicense' }]);
 });
 
-it('copies an attachment into the library', async () => {
+test('copies an attachment into the library', async () => {
   const device = await launchStore();
   const { fileStore } = device.services;
   const bytes = Uint8Array.of(1, 2, 3);
@@ -118,7 +118,7 @@ it('copies an attachment into the library', async () => {
   );
 });
 
-it.each([
+test.each([
   ['is missing', 'fileNotIncluded', () => ({})],
   [
     'leads outside the archive',
@@ -150,7 +150,7 @@ it.each([
   },
 );
 
-it.each([
+test.each([
   ['invalidArchive', 'Name,Key'],
   ['notOnePassword', buildZip({ 'other.txt': 'x' })],
   ['invalidJson', buildZip({ 'export.data': '{"accounts":' })],
@@ -158,7 +158,7 @@ it.each([
   await expect(readContent(content, options)).rejects.toMatchObject({ code });
 });
 
-it('refuses a CSV file, and offers its table for mapping', async () => {
+test('refuses a CSV file, and offers its table for mapping', async () => {
   await expect(
     readContent('Title\nDiskwise', { ...options, fileName: 'export.csv' }),
   ).rejects.toMatchObject({

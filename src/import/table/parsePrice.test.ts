@@ -1,7 +1,7 @@
 import { normalizePrice } from '../../domain/money';
 import { parsePrice } from './parsePrice';
 
-it.each([
+test.each([
   ['12.58', '12.58', null],
   ['19,95', null, '19.95'],
   ['1,299.00', '1299.00', null],
@@ -20,7 +20,7 @@ it.each([
   expect(parsePrice(cell)).toMatchObject({ point, comma });
 });
 
-it.each([
+test.each([
   ['$5', ['USD']],
   ['US$ 5', ['USD']],
   ['5 eur', ['EUR']],
@@ -34,7 +34,7 @@ it.each([
   expect(parsePrice(cell).currencies).toEqual(currencies);
 });
 
-it.each([
+test.each([
   ['5', 'EUR', '5.00'],
   ['5.5', 'EUR', '5.50'],
   ['5.5000', 'EUR', '5.50'],

@@ -15,7 +15,7 @@ function listValues({ licenses }) {
   ]);
 }
 
-it.each([
+test.each([
   ['semicolons', CLEAN.replaceAll(',', ';')],
   ['tabs', CLEAN.replaceAll(',', '\t')],
   ['a byte order mark', `\uFEFF${CLEAN}`],
@@ -37,7 +37,7 @@ it.each([
   ]);
 });
 
-it.each([
+test.each([
   ['000123', '000123'],
   ['  "A, B" ', 'A, B'],
   ['"A, ""B"", C"', 'A, "B", C'],
@@ -52,13 +52,13 @@ it.each([
   expect(licenses[0].keys[0].keyValue).toBe(expected);
 });
 
-it('numbers rows as a spreadsheet does', async () => {
+test('numbers rows as a spreadsheet does', async () => {
   const { rows } = await readContent('Title\n\nName,Key\nA,"1\n2"\n\nB,3');
 
   expect(rows.map(row => row.rowNumber)).toEqual([4, 6]);
 });
 
-it('reads quoted cells across the chunks of a long file', async () => {
+test('reads quoted cells across the chunks of a long file', async () => {
   const notes = `a "quoted" line\n${'x'.repeat(997)}`;
   const cell = `"${notes.replaceAll('"', '""')}"`;
   const lines = Array.from(
@@ -73,7 +73,7 @@ it('reads quoted cells across the chunks of a long file', async () => {
   );
 });
 
-it('maps each column of the KeyKeeper fixture', async () => {
+test('maps each column of the KeyKeeper fixture', async () => {
   const { licenses } = await readContent(readFixture('keykeeper'), {
     formatId: 'keykeeper',
   });
@@ -93,7 +93,7 @@ it('maps each column of the KeyKeeper fixture', async () => {
   });
 });
 
-it.each([
+test.each([
   ['emptyFile', ' \n,,\n'],
   ['notUtf8', Buffer.from('Name\nGröße', 'latin1')],
   ['notUtf8', Buffer.from('\uFEFFName\nAlpha', 'utf16le')],
@@ -104,7 +104,7 @@ it.each([
   await expect(readContent(content)).rejects.toMatchObject({ code });
 });
 
-it('names the row of a quote that is never closed', async () => {
+test('names the row of a quote that is never closed', async () => {
   await expect(readContent('Name,Key\nA,1\nB,"2\nC,3')).rejects.toMatchObject({
     code: 'malformedQuotes',
     details: { rowNumber: 3 },

@@ -62,7 +62,7 @@ const answers = fc.record(
   ),
 );
 
-it('builds only licenses that pass the schema, from any cells', async () => {
+test('builds only licenses that pass the schema, from any cells', async () => {
   const property = fc.asyncProperty(
     fc.array(cells, { minLength: 1 }),
     answers,

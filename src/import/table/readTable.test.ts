@@ -6,19 +6,19 @@ const listField = ({ licenses }, field) =>
   licenses.map(license => license[field]);
 
 describe('columns', () => {
-  it('takes the name from Item name rather than from a person', async () => {
+  test('takes the name from Item name rather than from a person', async () => {
     const data = await readContent('Full Name,Name,Item name\nAda,Bob,Alpha');
 
     expect(listField(data, 'name')).toEqual(['Alpha']);
   });
 
-  it('prefers the order total to the retail price', async () => {
+  test('prefers the order total to the retail price', async () => {
     const data = await readContent('Name,Retail price,Total\nAlpha,$99,$49');
 
     expect(listField(data, 'price')).toEqual(['49.00']);
   });
 
-  it('keeps a fifth key as a custom field', async () => {
+  test('keeps a fifth key as a custom field', async () => {
     const { licenses } = await readContent(
       'Name,Key 1,Key 2,Key 3,Key 4,Key 5\nA,1,2,3,4,5',
     );
@@ -28,7 +28,7 @@ describe('columns', () => {
     ]);
   });
 
-  it('reads a second key column as the second key', async () => {
+  test('reads a second key column as the second key', async () => {
     const { licenses } = await readContent('Name,Key,Serial\nA,1,2');
 
     expect(licenses[0].keys).toMatchObject([
@@ -37,7 +37,7 @@ describe('columns', () => {
     ]);
   });
 
-  it('imports no password, one-time code or card column', async () => {
+  test('imports no password, one-time code or card column', async () => {
     const { licenses } = await readContent(
       'Name,Password,OTPAuth,number(ccnum),PIN(pin)\nA,1,2,3,4',
     );
@@ -45,7 +45,7 @@ describe('columns', () => {
     expect(licenses[0].customFields).toEqual([]);
   });
 
-  it('skips the items of a password manager that are not licenses', async () => {
+  test('skips the items of a password manager that are not licenses', async () => {
     const { failedRows } = await readContent(
       'Title,Type,Password\nBank,Login,x\nAlpha,Software License,',
     );
@@ -53,7 +53,7 @@ describe('columns', () => {
     expect(failedRows).toEqual([{ rowNumber: 2, reason: 'notLicense' }]);
   });
 
-  it('reads Type as the license type in an ordinary spreadsheet', async () => {
+  test('reads Type as the license type in an ordinary spreadsheet', async () => {
     const data = await readContent(
       'Name,Type,Password\nA,Perpetual,x\nB,Annual,y',
     );
@@ -61,7 +61,7 @@ describe('columns', () => {
     expect(listField(data, 'licenseType')).toEqual(['oneTime', 'subscription']);
   });
 
-  it('warns about a row that an unquoted comma has shifted', async () => {
+  test('warns about a row that an unquoted comma has shifted', async () => {
     const { warnings } = await readContent('Name,Price\nAlpha,$1,299');
 
     expect(warnings).toEqual([
@@ -69,7 +69,7 @@ describe('columns', () => {
     ]);
   });
 
-  it('merges categories that differ only in case', async () => {
+  test('merges categories that differ only in case', async () => {
     const { categories } = await readContent(
       'Name,Category\nA,Grafik\nB,grafik',
     );
@@ -81,7 +81,7 @@ describe('columns', () => {
 describe('dates', () => {
   const AMBIGUOUS = 'Name,Purchase Date\nA,03/04/2026';
 
-  it('takes the order from another cell of the column', async () => {
+  test('takes the order from another cell of the column', async () => {
     const data = await readContent(`${AMBIGUOUS}\nB,25/11/2026`);
 
     expect(listField(data, 'purchaseDate')).toEqual([
@@ -90,19 +90,19 @@ describe('dates', () => {
     ]);
   });
 
-  it('asks when no cell shows the order', async () => {
+  test('asks when no cell shows the order', async () => {
     expect(listOpenQuestions(await readContent(AMBIGUOUS))).toMatchObject([
       { kind: 'dateOrder', example: '03/04/2026' },
     ]);
   });
 
-  it('asks when cells show both orders', async () => {
+  test('asks when cells show both orders', async () => {
     const data = await readContent('Name,Expiry\nA,25/11/2026\nB,11/25/2026');
 
     expect(listOpenQuestions(data)).toMatchObject([{ kind: 'dateOrder' }]);
   });
 
-  it('applies the answer', async () => {
+  test('applies the answer', async () => {
     const data = await readContent(AMBIGUOUS, {
       answers: { 'dateOrder:1': 'monthFirst' },
     });
@@ -110,7 +110,7 @@ describe('dates', () => {
     expect(listField(data, 'purchaseDate')).toEqual(['2026-03-04']);
   });
 
-  it.each(['N/A', 'Never', 'Lifetime'])(
+  test.each(['N/A', 'Never', 'Lifetime'])(
     'reads the expiry %s as none, without a warning',
     async cell => {
       expect(await readContent(`Name,Expiry\nA,${cell}`)).toMatchObject({
@@ -122,25 +122,25 @@ describe('dates', () => {
 });
 
 describe('prices', () => {
-  it('takes the separator from another cell of the column', async () => {
+  test('takes the separator from another cell of the column', async () => {
     const data = await readContent('Name;Price\nA;1.299\nB;19,95');
 
     expect(listField(data, 'price')).toEqual(['1299.00', '19.95']);
   });
 
-  it('asks when no cell shows the separator', async () => {
+  test('asks when no cell shows the separator', async () => {
     expect(
       listOpenQuestions(await readContent('Name,Price\nA,1.500')),
     ).toMatchObject([{ kind: 'decimalSeparator' }]);
   });
 
-  it('reads a separator in yen as grouping', async () => {
+  test('reads a separator in yen as grouping', async () => {
     const data = await readContent('Name,Price\nA,"¥6,000 JPY"');
 
     expect(listField(data, 'price')).toEqual(['6000']);
   });
 
-  it.each([
+  test.each([
     ['Price', '20', 'EUR', 'EUR'],
     ['Price', '$20', 'EUR', 'USD'],
     ['Price', '20 kr', 'NOK', 'NOK'],
@@ -156,14 +156,14 @@ describe('prices', () => {
     },
   );
 
-  it('asks when the default currency does not fit the symbol', async () => {
+  test('asks when the default currency does not fit the symbol', async () => {
     expect(
       listOpenQuestions(await readContent('Name,Price\nA,20 kr')),
     ).toMatchObject([{ kind: 'currency', choices: ['SEK', 'DKK', 'NOK'] }]);
   });
 });
 
-it('gives all rows the chosen period when no column has one', async () => {
+test('gives all rows the chosen period when no column has one', async () => {
   const { licenses } = await readContent('Name\nA', {
     answers: { licenseType: 'monthly' },
   });
@@ -174,7 +174,7 @@ it('gives all rows the chosen period when no column has one', async () => {
   });
 });
 
-it.each([
+test.each([
   ['unreadableDate', 'Expiry', '30/02/2027'],
   ['expiryBeforePurchase', 'Expiry', '2020-01-01'],
   ['unsupportedCurrency', 'Price', 'CA$20'],
@@ -197,7 +197,7 @@ it.each([
   },
 );
 
-it.each([
+test.each([
   ['nameMissing', ',note'],
   ['nameTooLong', 'N'.repeat(201)],
   ['nameMissing', '-----'],
@@ -210,7 +210,7 @@ it.each([
   expect(failedRows).toEqual([{ rowNumber: 2, reason }]);
 });
 
-it('reads a row that renews automatically and has no type as a subscription', async () => {
+test('reads a row that renews automatically and has no type as a subscription', async () => {
   const { licenses } = await readContent(
     'Name,Expiration,Auto Renews\nA,2027-03-01,yes',
   );

@@ -8,6 +8,7 @@ import { ListScreen } from '../../components/ListScreen/ListScreen';
 import { Dialog } from '../../components/Overlay/Dialog';
 import { useOverlay } from '../../components/Overlay/OverlayContext';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { useMenuCommand } from '../../hooks/useMenuCommand';
 import type { ScreenProps } from '../../navigation/routes';
 import { expandNotices, type Notice } from './noticeCompression';
 import { styles } from './styles';
@@ -20,6 +21,7 @@ function loadNotices(): Notice[] {
 export function Acknowledgments({
   navigation,
 }: ScreenProps<'Acknowledgments'>) {
+  useMenuCommand('cancel', navigation.goBack);
   const { t } = useTranslation();
   const { showDialog } = useOverlay();
   const [notices] = useState(loadNotices);

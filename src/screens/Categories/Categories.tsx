@@ -6,36 +6,32 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
 import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { useOverlay } from '../../components/Overlay/OverlayContext';
 import { Pill } from '../../components/Pill/Pill';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen/ScrollScreen';
 import { SortableList } from '../../components/SortableList/SortableList';
-import { CategoryDialog } from '../../containers/CategoryDialog/CategoryDialog';
+import { useCategoryDialog } from '../../containers/CategoryDialog/useCategoryDialog';
 import type { Category } from '../../domain/category';
 import { useActionRunner } from '../../hooks/useActionRunner';
-import { useMenuCommand } from '../../hooks/useMenuCommand';
-import type { ScreenProps } from '../../navigation/routes';
+import { useDestinationBack } from '../../hooks/useDestinationBack';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCategories } from '../../store/selectors/library';
 import { reorderCategories } from '../../store/thunks/categories';
-import { useLayout } from '../../styles/layout';
 import { CategoryRow } from './CategoryRow';
 import { useStyles } from './styles';
 
-export function Categories({ navigation }: ScreenProps<'Categories'>) {
+export function Categories() {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const runAction = useActionRunner();
-  const { showDialog } = useOverlay();
+  const showCategoryDialog = useCategoryDialog();
   const categories = useAppSelector(selectCategories);
-  const hasSidebar = useLayout() === 'sidebar';
+  const handleBack = useDestinationBack();
   // Holds a dropped row in its new position until the write has finished.
   const [pendingOrder, setPendingOrder] = useState<Category[] | null>(null);
 
-  const handleAdd = () =>
-    showDialog(close => <CategoryDialog onClose={close} />);
+  const handleAdd = () => showCategoryDialog();
 
   async function handleReorder(orderedCategories: Category[]) {
     setPendingOrder(orderedCategories);
@@ -45,11 +41,9 @@ export function Categories({ navigation }: ScreenProps<'Categories'>) {
     setPendingOrder(null);
   }
 
-  useMenuCommand('cancel', navigation.goBack, !hasSidebar);
-
   const headerProps = {
     title: t('shell.destinations.Categories'),
-    onBack: hasSidebar ? undefined : navigation.goBack,
+    onBack: handleBack,
   };
 
   if (categories.length === 0) {

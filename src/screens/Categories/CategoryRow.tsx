@@ -6,7 +6,7 @@ import { ColorDot } from '../../components/ColorDot/ColorDot';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { useOverlay } from '../../components/Overlay/OverlayContext';
-import { CategoryDialog } from '../../containers/CategoryDialog/CategoryDialog';
+import { useCategoryDialog } from '../../containers/CategoryDialog/useCategoryDialog';
 import type { Category } from '../../domain/category';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -24,7 +24,8 @@ export function CategoryRow({ category, dragHandle }: CategoryRowProps) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const runAction = useActionRunner();
-  const { requestConfirmation, showDialog } = useOverlay();
+  const { requestConfirmation } = useOverlay();
+  const showCategoryDialog = useCategoryDialog();
   const { id, name, colorHex } = category;
   const count = useAppSelector(
     state => selectCategoryCounts(state).get(id) ?? 0,
@@ -64,11 +65,7 @@ export function CategoryRow({ category, dragHandle }: CategoryRowProps) {
             {dragHandle}
           </>
         }
-        onPress={() =>
-          showDialog(close => (
-            <CategoryDialog category={category} onClose={close} />
-          ))
-        }
+        onPress={() => showCategoryDialog({ category })}
       />
     </Card>
   );

@@ -5,11 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GradientHeader } from '../../components/GradientHeader/GradientHeader';
 import { HeaderBar } from '../../components/ScreenHeader/HeaderBar';
 import type { Currency } from '../../domain/money';
-import type { ScreenProps } from '../../navigation/routes';
+import { useDestinationBack } from '../../hooks/useDestinationBack';
 import { useAppSelector } from '../../store/hooks';
 import { selectCurrencyTotals } from '../../store/selectors/dashboard';
-import { selectLicenses } from '../../store/selectors/library';
-import { useLayout } from '../../styles/layout';
+import { selectIsLibraryEmpty } from '../../store/selectors/library';
 import { useTheme } from '../../styles/ThemeContext';
 import { DashboardSections } from './DashboardSections';
 import { EmptyDashboard } from './EmptyDashboard';
@@ -19,14 +18,14 @@ import { TotalSummary } from './TotalSummary';
 
 const TWO_COLUMN_MIN_WIDTH = 640;
 
-export function Dashboard({ navigation }: ScreenProps<'Dashboard'>) {
+export function Dashboard() {
   const styles = useStyles();
   const { t } = useTranslation();
   const { spacing } = useTheme();
   const { fontScale, width: windowWidth } = useWindowDimensions();
   const paddingBottom = spacing.xxl + useSafeAreaInsets().bottom;
-  const handleBack = useLayout() === 'sidebar' ? undefined : navigation.goBack;
-  const isEmpty = useAppSelector(state => selectLicenses(state).length === 0);
+  const handleBack = useDestinationBack();
+  const isEmpty = useAppSelector(selectIsLibraryEmpty);
   const totals = useAppSelector(selectCurrencyTotals);
   const [currency, setCurrency] = useState<Currency>();
   const [width, setWidth] = useState(windowWidth);

@@ -13,6 +13,7 @@ import {
   type Subscription,
 } from '../../domain/renewal';
 import { useActionRunner } from '../../hooks/useActionRunner';
+import { useThrottle } from '../../hooks/useThrottle';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors/session';
@@ -24,6 +25,7 @@ export function RenewButton({ license }: { license: License }) {
   const dispatch = useAppDispatch();
   const runAction = useActionRunner();
   const { showMenu, showToast } = useOverlay();
+  const runThrottled = useThrottle();
   const today = useAppSelector(selectToday);
   const anchor = useRef<View>(null);
 
@@ -84,7 +86,7 @@ export function RenewButton({ license }: { license: License }) {
         label={t('detail.renew.action')}
         icon={faArrowsRotate}
         variant="secondary"
-        onPress={() => handleRenew(license)}
+        onPress={() => runThrottled(() => handleRenew(license))}
       />
     </View>
   );

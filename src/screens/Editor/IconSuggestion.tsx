@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +9,7 @@ import type { LicenseForm } from '../../domain/licenseForm';
 import { stageIcon } from '../../files/stageFile';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useApplicationMatcher } from '../../hooks/useApplicationMatcher';
+import { StagingCountContext } from '../../hooks/useFileStaging';
 import { logFailure } from '../../services/logFailure';
 import { useServices } from '../../services/ServicesContext';
 import { useStyles } from './styles';
@@ -41,6 +42,7 @@ export function IconSuggestion() {
     control,
     name: ['name', 'iconAssetId'],
   });
+  const addToStagingCount = useContext(StagingCountContext);
   const findApplication = useApplicationMatcher();
   const application = iconAssetId ? undefined : findApplication(name);
   const iconPath = useApplicationIconPath(application?.bundlePath);
@@ -49,12 +51,15 @@ export function IconSuggestion() {
     return null;
   }
 
-  const handleAccept = () =>
-    runAction('stageIcon', async () =>
-      setValue('iconAssetId', await stageIcon(services, iconPath), {
+  async function handleAccept(path: string) {
+    addToStagingCount?.(1);
+    await runAction('stageIcon', async () =>
+      setValue('iconAssetId', await stageIcon(services, path), {
         shouldDirty: true,
       }),
     );
+    addToStagingCount?.(-1);
+  }
 
   return (
     <View style={styles.suggestion}>
@@ -69,7 +74,7 @@ export function IconSuggestion() {
       <Pill
         label={t('editor.icon.useSuggestion')}
         variant="primary"
-        onPress={handleAccept}
+        onPress={() => handleAccept(iconPath)}
       />
     </View>
   );

@@ -3,7 +3,6 @@ import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowU
 import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
 import { faDownload } from '@fortawesome/free-solid-svg-icons/faDownload';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +18,7 @@ import { useCopyText } from '../../hooks/useCopyText';
 import { useFileStatus } from '../../hooks/useFileStatus';
 import { useFileSummary } from '../../hooks/useFileSummary';
 import { useMenuCommand } from '../../hooks/useMenuCommand';
+import { useShareTask } from '../../hooks/useShareTask';
 import type { ScreenProps } from '../../navigation/routes';
 import type { FileShareService } from '../../services/FileShareService';
 import { useServices } from '../../services/ServicesContext';
@@ -44,15 +44,15 @@ export function FilePreview({ navigation, route }: ScreenProps<'FilePreview'>) {
     status === null || status === 'uploading' || status === 'uploadFailed';
   const summary = useFileSummary(file, isOnDevice ? status : null);
   const { preview, reportFailure } = usePreview(file, isOnDevice);
-  const [isSending, setIsSending] = useState(false);
-  const canSend = isOnDevice && !isSending;
+  const { progress, runTask } = useShareTask();
+  const canSend = isOnDevice && progress === null;
 
   useMenuCommand('cancel', navigation.goBack);
 
-  async function handleSend(method: keyof FileShareService) {
-    setIsSending(true);
-    await runAction(method, () => sendFile(services, file, method));
-    setIsSending(false);
+  function handleSend(method: keyof FileShareService) {
+    runAction(method, () =>
+      runTask(task => sendFile(services, file, method, task)),
+    );
   }
 
   return (

@@ -8,13 +8,13 @@ import { ScrollScreen } from '../../components/ScrollScreen/ScrollScreen';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { TaskProgress } from '../../components/TaskProgress/TaskProgress';
 import { useActionRunner } from '../../hooks/useActionRunner';
+import { useDestinationBack } from '../../hooks/useDestinationBack';
 import { FORMAT_IDS, type FormatId } from '../../import/readImportSource';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
-import { selectLicenses } from '../../store/selectors/library';
+import { selectLicenseCount } from '../../store/selectors/library';
 import { EXPORT_FORMATS } from '../../store/thunks/export';
-import { useLayout } from '../../styles/layout';
 import { EXPORT_TILES, IMPORT_TILES } from './formatTiles';
 import { useExport } from './useExport';
 
@@ -24,8 +24,8 @@ export function ImportExport({ navigation }: ScreenProps<'ImportExport'>) {
   const { t } = useTranslation();
   const { filePicker } = useServices();
   const runAction = useActionRunner();
-  const hasSidebar = useLayout() === 'sidebar';
-  const licenseCount = useAppSelector(state => selectLicenses(state).length);
+  const handleBack = useDestinationBack();
+  const licenseCount = useAppSelector(selectLicenseCount);
   const { progress, startExport, cancelExport } = useExport();
   const isExporting = progress !== null;
 
@@ -47,7 +47,7 @@ export function ImportExport({ navigation }: ScreenProps<'ImportExport'>) {
       header={
         <ScreenHeader
           title={t('shell.destinations.ImportExport')}
-          onBack={hasSidebar ? undefined : navigation.goBack}
+          onBack={handleBack}
         />
       }
       footer={

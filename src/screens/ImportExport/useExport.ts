@@ -1,13 +1,11 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverlay } from '../../components/Overlay/OverlayContext';
 import { getErrorCode } from '../../domain/errors';
 import type { MissingFile } from '../../export/writeBackup';
-import { useTask } from '../../hooks/useTask';
+import { useShareTask } from '../../hooks/useShareTask';
 import { logFailure } from '../../services/logFailure';
 import { useServices } from '../../services/ServicesContext';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectIsLocked } from '../../store/selectors/lock';
+import { useAppDispatch } from '../../store/hooks';
 import { exportLibrary, type ExportFormat } from '../../store/thunks/export';
 
 const MAX_LISTED_FILE_COUNT = 20;
@@ -17,15 +15,7 @@ export function useExport() {
   const dispatch = useAppDispatch();
   const { logger } = useServices();
   const { requestConfirmation, showToast } = useOverlay();
-  const { progress, runTask, cancelTask } = useTask();
-  const isLocked = useAppSelector(selectIsLocked);
-
-  // The share sheet would open above the lock screen, with every key in it.
-  useEffect(() => {
-    if (isLocked) {
-      cancelTask();
-    }
-  }, [cancelTask, isLocked]);
+  const { progress, runTask, cancelTask } = useShareTask();
 
   function confirmMissingFiles(files: MissingFile[]) {
     const lines = files

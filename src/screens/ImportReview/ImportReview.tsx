@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { useMenuCommand } from '../../hooks/useMenuCommand';
 import { ImportError } from '../../import/ImportError';
 import { findFormatId, readImportSource } from '../../import/readImportSource';
 import { getInitialSettings } from '../../import/reviewImport';
@@ -19,6 +20,7 @@ export function ImportReview({
   navigation,
   route,
 }: ScreenProps<'ImportReview'>) {
+  useMenuCommand('cancel', navigation.goBack);
   const { t } = useTranslation();
   const services = useServices();
   const { path, fileName } = route.params;

@@ -8,7 +8,8 @@ import { FileCard, type FileDescription } from './FileCard';
 import { ProgressView } from './ProgressView';
 import { ResultView } from './ResultView';
 import { ReviewView } from './ReviewView';
-import { useCommit, useReview } from './useImportSession';
+import { useImportCommit } from './useImportCommit';
+import { useImportReview } from './useImportReview';
 
 interface ImportSessionProps {
   file: FileDescription;
@@ -37,8 +38,8 @@ export function ImportSession({
     error,
     progress,
     isStale,
-  } = useReview(source, settings);
-  const commit = useCommit();
+  } = useImportReview(source, settings);
+  const commit = useImportCommit();
 
   if (commit.outcome) {
     return (

@@ -4,12 +4,13 @@ import { FieldFrame } from '../../components/FieldFrame/FieldFrame';
 import { Pill } from '../../components/Pill/Pill';
 import { SelectField } from '../../components/SelectField/SelectField';
 import { formatDecimalInput } from '../../domain/decimalInput';
-import { CURRENCIES } from '../../domain/money';
 import { useFormatters } from '../../i18n/useFormatters';
 import { parseDate } from '../../import/table/parseDate';
 import { parsePrice } from '../../import/table/parsePrice';
 import type { ImportQuestion } from '../../import/table/questions';
 import { useStyles } from './styles';
+
+const MAX_PILL_COUNT = 4;
 
 interface QuestionFieldProps {
   question: ImportQuestion;
@@ -65,7 +66,7 @@ export function QuestionField({ question, onAnswer }: QuestionFieldProps) {
     onPress: () => onAnswer(option.value),
   }));
 
-  if (options.length === CURRENCIES.length) {
+  if (options.length > MAX_PILL_COUNT) {
     return <SelectField label={label} items={options} />;
   }
   return (

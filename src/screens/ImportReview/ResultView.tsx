@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,6 +39,7 @@ export function ResultView({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const runAction = useActionRunner();
+  const navigation = useNavigation();
   const { openList } = useAppNavigation();
   const { showToast } = useOverlay();
   const [isUndoing, setIsUndoing] = useState(false);
@@ -66,7 +68,9 @@ export function ResultView({
             ? t('transfer.result.undoneExceptEdited', { count })
             : t('transfer.result.undone'),
       });
-      onBack();
+      if (navigation.isFocused()) {
+        onBack();
+      }
     });
     setIsUndoing(false);
   }

@@ -1,5 +1,5 @@
-import { useCallback, useRef } from 'react';
-import { useServices } from '../../services/ServicesContext';
+import { useCallback } from 'react';
+import { useThrottle } from '../../hooks/useThrottle';
 import { useAppDispatch } from '../../store/hooks';
 import { recordActivity } from '../../store/thunks/lock';
 
@@ -8,14 +8,9 @@ const THROTTLE_INTERVAL_MS = 1000;
 /** Returns a function to call on every input event. It is throttled. */
 export function useActivityReporter(): () => void {
   const dispatch = useAppDispatch();
-  const { clock } = useServices();
-  const nextReportUptimeMs = useRef(0);
-
-  return useCallback(() => {
-    const uptimeMs = clock.getUptimeMs();
-    if (uptimeMs >= nextReportUptimeMs.current) {
-      nextReportUptimeMs.current = uptimeMs + THROTTLE_INTERVAL_MS;
-      dispatch(recordActivity());
-    }
-  }, [clock, dispatch]);
+  const runThrottled = useThrottle(THROTTLE_INTERVAL_MS);
+  return useCallback(
+    () => runThrottled(() => dispatch(recordActivity())),
+    [dispatch, runThrottled],
+  );
 }

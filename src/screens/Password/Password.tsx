@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useOverlay } from '../../components/Overlay/OverlayContext';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen/ScrollScreen';
+import { useMenuCommand } from '../../hooks/useMenuCommand';
 import type { ScreenProps } from '../../navigation/routes';
 import { ChangePasswordFlow } from './ChangePasswordFlow';
 import { DisableLockFlow } from './DisableLockFlow';
@@ -14,6 +15,7 @@ const flows = {
 };
 
 export function Password({ navigation, route }: ScreenProps<'Password'>) {
+  useMenuCommand('cancel', navigation.goBack);
   const { t } = useTranslation();
   const { showToast } = useOverlay();
   const { purpose } = route.params;

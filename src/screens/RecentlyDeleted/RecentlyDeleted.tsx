@@ -9,10 +9,10 @@ import { Pill } from '../../components/Pill/Pill';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { HistoryPlaceholder } from '../../containers/HistoryPlaceholder/HistoryPlaceholder';
 import { REVISION_RETENTION_DAYS } from '../../domain/limits';
+import { useDestinationBack } from '../../hooks/useDestinationBack';
 import { useHistoryQuery } from '../../hooks/useHistoryQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { loadDeletedLicenses } from '../../store/thunks/history';
-import { useLayout } from '../../styles/layout';
 import { DeletedLicenseRow } from './DeletedLicenseRow';
 import { useStyles } from './styles';
 import { useDeletedLicenseActions } from './useDeletedLicenseActions';
@@ -24,7 +24,7 @@ export function RecentlyDeleted({
 }: ScreenProps<'RecentlyDeleted'>) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const hasSidebar = useLayout() === 'sidebar';
+  const handleBack = useDestinationBack();
   const query = useHistoryQuery(deletedLicensesQuery);
   const { restoreLicenses, purgeLicenses } = useDeletedLicenseActions();
   const licenses = query.items ?? [];
@@ -34,7 +34,7 @@ export function RecentlyDeleted({
   const header = (
     <ScreenHeader
       title={t('shell.destinations.RecentlyDeleted')}
-      onBack={hasSidebar ? undefined : navigation.goBack}
+      onBack={handleBack}
     />
   );
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useOverlay } from '../../components/Overlay/OverlayContext';
 import type { DeletedLicense } from '../../database/historyRepository';
 import { useActionRunner } from '../../hooks/useActionRunner';
+import { useThrottle } from '../../hooks/useThrottle';
 import { useAppDispatch } from '../../store/hooks';
 import {
   purgeDeletedLicenses,
@@ -21,6 +22,8 @@ export function useDeletedLicenseActions() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const runAction = useActionRunner();
+  // The next license takes the pressed row's position.
+  const runThrottled = useThrottle();
   const { requestConfirmation, showToast } = useOverlay();
 
   function restoreLicenses(licenses: readonly DeletedLicense[]) {
@@ -53,5 +56,9 @@ export function useDeletedLicenseActions() {
     }
   }
 
-  return { restoreLicenses, purgeLicenses };
+  return {
+    restoreLicenses: (licenses: readonly DeletedLicense[]) =>
+      runThrottled(() => restoreLicenses(licenses)),
+    purgeLicenses,
+  };
 }

@@ -11,6 +11,7 @@ import { SwitchRow } from '../../components/SwitchRow/SwitchRow';
 import { AUTO_LOCK_MINUTES } from '../../domain/settings';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsLockEnabled } from '../../store/selectors/lock';
 import { lockApp } from '../../store/thunks/lock';
 import { BiometricRow } from './BiometricRow';
 import { OptionRow } from './OptionRow';
@@ -20,7 +21,7 @@ export function SecuritySettings() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { pushRoute } = useAppNavigation();
-  const isLockEnabled = useAppSelector(state => state.settings.lockEnabled);
+  const isLockEnabled = useAppSelector(selectIsLockEnabled);
   const biometryType = useAppSelector(state => state.lock.biometryType);
   const autoLockMinutes = useSetting('autoLockMinutes');
   const autoLockOptions = [

@@ -9,9 +9,9 @@ import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen/ScrollScreen';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { SyncStatusCard } from '../../containers/SyncStatusCard/SyncStatusCard';
+import { useDestinationBack } from '../../hooks/useDestinationBack';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
-import { useLayout } from '../../styles/layout';
 import { GeneralSettings } from './GeneralSettings';
 import { ReminderSettings } from './ReminderSettings';
 import { SecuritySettings } from './SecuritySettings';
@@ -21,14 +21,14 @@ export function Settings({ navigation }: ScreenProps<'Settings'>) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { device } = useServices();
-  const hasSidebar = useLayout() === 'sidebar';
+  const handleBack = useDestinationBack();
 
   return (
     <ScrollScreen
       header={
         <ScreenHeader
           title={t('shell.destinations.Settings')}
-          onBack={hasSidebar ? undefined : navigation.goBack}
+          onBack={handleBack}
         />
       }>
       <SyncStatusCard />

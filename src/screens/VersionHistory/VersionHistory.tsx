@@ -9,6 +9,8 @@ import { HistoryPlaceholder } from '../../containers/HistoryPlaceholder/HistoryP
 import { REVISION_RETENTION_DAYS } from '../../domain/limits';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useHistoryQuery } from '../../hooks/useHistoryQuery';
+import { useMenuCommand } from '../../hooks/useMenuCommand';
+import { useThrottle } from '../../hooks/useThrottle';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectLicense } from '../../store/selectors/library';
@@ -28,6 +30,8 @@ export function VersionHistory({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const runAction = useActionRunner();
+  // Another version takes the pressed card's position.
+  const runThrottled = useThrottle();
   const { showToast } = useOverlay();
   const current = useAppSelector(state => selectLicense(state, licenseId));
   const query = useHistoryQuery(
@@ -42,6 +46,8 @@ export function VersionHistory({
       onBack={navigation.goBack}
     />
   );
+
+  useMenuCommand('cancel', navigation.goBack);
 
   function handleRestore(revisionId: number) {
     runAction('restoreRevision', async () => {
@@ -84,8 +90,10 @@ export function VersionHistory({
         <RevisionCard
           revision={revision}
           current={current}
-          onRestore={() => handleRestore(revision.id)}
-          onKeepCurrent={() => handleKeepCurrent(revision.id)}
+          onRestore={() => runThrottled(() => handleRestore(revision.id))}
+          onKeepCurrent={() =>
+            runThrottled(() => handleKeepCurrent(revision.id))
+          }
         />
       )}
     />

@@ -6,8 +6,11 @@ const RECENT_LICENSE_COUNT = 10;
 /** In no particular order. */
 export const selectLicenses = (state: RootState) => state.library.license;
 
+export const selectLicenseCount = (state: RootState) =>
+  selectLicenses(state).length;
+
 export const selectIsLibraryEmpty = (state: RootState) =>
-  selectLicenses(state).length === 0;
+  selectLicenseCount(state) === 0;
 
 export const selectLicense = createSelector(
   [selectLicenses, (_state: RootState, licenseId: string) => licenseId],

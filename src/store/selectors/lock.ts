@@ -1,6 +1,9 @@
 import type { RootState } from '../store';
 
 /** Derived, so that the app is locked as soon as the settings have loaded. */
+export const selectIsLockEnabled = (state: RootState) =>
+  state.settings.lockEnabled;
+
 export const selectIsLocked = (state: RootState): boolean =>
   state.settings.lockEnabled && !state.lock.isAuthenticated;
 

@@ -12,13 +12,13 @@ import { EXPORT_FORMATS, exportLibrary } from './export';
 const launchWithLicense = (fields = {}) =>
   launchStore({ licenses: [buildLicense(fields)] });
 
-it('starts the CSV with a byte order mark', async () => {
+test('starts the CSV with a byte order mark', async () => {
   const bytes = await exportBytes(await launchWithLicense(), 'csv');
 
   expect([...bytes.slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
 });
 
-it.each(['=1+1', '+1', '-1', '@SUM(A1)', "'a"])(
+test.each(['=1+1', '+1', '-1', '@SUM(A1)', "'a"])(
   'escapes the CSV cell %s',
   async keyValue => {
     const device = await launchWithLicense({ keys: [buildKey(keyValue)] });
@@ -29,7 +29,7 @@ it.each(['=1+1', '+1', '-1', '@SUM(A1)', "'a"])(
   },
 );
 
-it('lists an attachment in JSON by its title only', async () => {
+test('lists an attachment in JSON by its title only', async () => {
   const services = createFakeServices();
   const attachments = [await storeTestFile(services, 'Invoice')];
   const device = await launchStore({
@@ -42,7 +42,7 @@ it('lists an attachment in JSON by its title only', async () => {
   expect(json.licenses[0].attachments).toEqual([{ title: 'Invoice' }]);
 });
 
-it.each([
+test.each([
   [false, 'share'],
   [true, 'save'],
 ])('when isMac is %s, uses %s', async (isMac, method) => {
@@ -56,7 +56,7 @@ it.each([
   ]);
 });
 
-it.each(EXPORT_FORMATS)('deletes the temporary %s file', async format => {
+test.each(EXPORT_FORMATS)('deletes the temporary %s file', async format => {
   const device = await launchWithLicense();
 
   await exportBytes(device, format);
@@ -64,7 +64,7 @@ it.each(EXPORT_FORMATS)('deletes the temporary %s file', async format => {
   expect(listStoredPaths(device.services, '/temporary')).toEqual([]);
 });
 
-it('deletes the temporary file when sharing fails', async () => {
+test('deletes the temporary file when sharing fails', async () => {
   const device = await launchWithLicense();
   device.services.fileShare.shareFile = () =>
     Promise.reject(new Error('No sheet'));
@@ -74,7 +74,7 @@ it('deletes the temporary file when sharing fails', async () => {
   expect(listStoredPaths(device.services, '/temporary')).toEqual([]);
 });
 
-it('refuses a backup that a restore would refuse', async () => {
+test('refuses a backup that a restore would refuse', async () => {
   const device = await launchWithLicense({ iconAssetId: 'icon' });
   device.services.fileStore.getFileInfo = async () => ({
     sizeBytes: 21e9,
@@ -88,7 +88,7 @@ it('refuses a backup that a restore would refuse', async () => {
   });
 });
 
-it('quotes a CSV cell in which a formula follows a semicolon', async () => {
+test('quotes a CSV cell in which a formula follows a semicolon', async () => {
   const device = await launchWithLicense({ notes: 'a;=1+1' });
 
   expect(strFromU8(await exportBytes(device, 'csv'))).toContain(',"a;=1+1",');

@@ -1,5 +1,6 @@
 import { findDeletedPayloads } from '../../database/historyRepository';
 import { findPayloads } from '../../database/recordRepository';
+import { CodedError } from '../../domain/errors';
 import { assertValidLicense, type License } from '../../domain/license';
 import { applyLicenseEdit, type LicenseEdit } from '../../domain/licenseEdit';
 import type { RenewalFields } from '../../domain/renewal';
@@ -53,7 +54,7 @@ export function deleteLicenses(
   );
 }
 
-/** Leaves an expiry that is no longer `expected` alone, since it is newer. */
+/** Rejects when the expiry is no longer `expected`, since it is then newer. */
 export function replaceExpiry(
   licenseId: string,
   expected: RenewalFields,
@@ -61,7 +62,10 @@ export function replaceExpiry(
 ): AppThunk<Promise<void>> {
   return updateLicenses([licenseId], license => {
     if (license.expiryDate !== expected.expiryDate) {
-      return {};
+      throw new CodedError(
+        'expiryChanged',
+        `expiryDate of license ${licenseId} is not the expected one`,
+      );
     }
     const fields = { expiryDate, renewalAnchorDay };
     assertValidLicense({ ...license, ...fields });

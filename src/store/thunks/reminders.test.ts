@@ -1,3 +1,5 @@
+import { reviewContent } from '../../../test/support/transfer';
+import { importLicenses } from './import';
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
 import { range } from 'es-toolkit/math';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
@@ -273,6 +275,18 @@ describe('permission', () => {
     const app = await launchReminders([license]);
 
     await app.dispatchAndWait(setExpiry(license, '2027-04-15'));
+
+    expect(app.reminders.promptCount).toBe(1);
+  });
+
+  test('is requested when the first date is imported', async () => {
+    const app = await launchReminders([]);
+    const review = await reviewContent(
+      app,
+      'Name,Expiration\nAlpha,2027-04-15',
+    );
+
+    await app.dispatchAndWait(importLicenses(review, new Set()));
 
     expect(app.reminders.promptCount).toBe(1);
   });

@@ -7,7 +7,7 @@ import { logFailure } from '../../services/logFailure';
 import { subscribeToActions, type BackgroundTask } from '../listeners';
 import { selectLicenses } from '../selectors/library';
 import { selectLicensesByName } from '../selectors/list';
-import { selectIsLocked } from '../selectors/lock';
+import { selectIsLocked, selectIsLockEnabled } from '../selectors/lock';
 import { selectLocale, selectStatusThresholds } from '../selectors/session';
 import {
   permissionStatusRead,
@@ -18,8 +18,6 @@ import type { AppThunk, RootState } from '../store';
 
 /** Keeps planning out of the save and the screen transition that follows it. */
 export const LICENSE_CHANGE_DELAY_MS = 500;
-
-const selectLockEnabled = (state: RootState) => state.settings.lockEnabled;
 
 function selectReminderInput(state: RootState): ReminderInput {
   const { expiryLeadDays, updateLeadDays, lockEnabled } = state.settings;
@@ -67,11 +65,11 @@ function scheduleReminders(): AppThunk<Promise<void>> {
 /** Keeps the system's notifications in step with the library and settings. */
 export function startReminders(): BackgroundTask {
   return (dispatch, getState, { appLifecycle, clock, logger, reminders }) => {
-    let mayHaveDeliveredNames = !selectLockEnabled(getState());
+    let mayHaveDeliveredNames = !selectIsLockEnabled(getState());
     let cancelDelayedRun: (() => void) | undefined;
 
     async function runUpdate() {
-      const lockEnabled = selectLockEnabled(getState());
+      const lockEnabled = selectIsLockEnabled(getState());
       mayHaveDeliveredNames ||= !lockEnabled;
       try {
         if (lockEnabled && mayHaveDeliveredNames) {
@@ -103,7 +101,7 @@ export function startReminders(): BackgroundTask {
           [
             selectStatusThresholds,
             selectLocale,
-            selectLockEnabled,
+            selectIsLockEnabled,
             selectIsLocked,
           ],
           requestRun,

@@ -1,37 +1,18 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverlay } from '../../components/Overlay/OverlayContext';
 import { useTask } from '../../hooks/useTask';
 import type { ImportResult } from '../../import/commitImport';
 import { describeImportFailure } from '../../import/describeImportFailure';
 import type { ImportData } from '../../import/importData';
-import type { ImportSource } from '../../import/importSource';
-import { reviewImport, type Review } from '../../import/reviewImport';
-import type { TableSettings } from '../../import/table/tableSettings';
+import { type Review } from '../../import/reviewImport';
 import { logFailure } from '../../services/logFailure';
 import { useServices } from '../../services/ServicesContext';
-import type { Task } from '../../services/task';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import { importLicenses } from '../../store/thunks/import';
 import { useBackOverride } from './useBackOverride';
-import { useTaskResult } from './useTaskResult';
 
-/** Keeps the review of `source` in step with `settings`. */
-export function useReview(source: ImportSource, settings: TableSettings) {
-  const { t } = useTranslation();
-  const services = useServices();
-  const defaultCurrency = useAppSelector(
-    state => state.settings.defaultCurrency,
-  );
-  const buildReview = useCallback(
-    (task: Task) =>
-      reviewImport(source, { settings, defaultCurrency, t }, services, task),
-    [source, settings, defaultCurrency, t, services],
-  );
-  return useTaskResult('reviewImport', buildReview);
-}
-
-export function useCommit() {
+export function useImportCommit() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { logger } = useServices();

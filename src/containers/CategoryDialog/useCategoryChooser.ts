@@ -6,7 +6,7 @@ import { useOverlay } from '../../components/Overlay/OverlayContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectCategories } from '../../store/selectors/library';
 import { useTheme } from '../../styles/ThemeContext';
-import { CategoryDialog } from './CategoryDialog';
+import { useCategoryDialog } from './useCategoryDialog';
 
 interface CategoryChoice {
   /** Null is Uncategorized. Undefined marks no item. */
@@ -19,7 +19,8 @@ interface CategoryChoice {
 export function useCategoryChooser() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { showDialog, showMenu } = useOverlay();
+  const { showMenu } = useOverlay();
+  const showCategoryDialog = useCategoryDialog();
   const categories = useAppSelector(selectCategories);
 
   return ({ selectedId, anchor, onChoose }: CategoryChoice) => {
@@ -45,12 +46,7 @@ export function useCategoryChooser() {
           label: t('categories.newMenuItem'),
           icon: faPlus,
           onPress: () =>
-            showDialog(close => (
-              <CategoryDialog
-                onCreate={({ id }) => onChoose(id)}
-                onClose={close}
-              />
-            )),
+            showCategoryDialog({ onCreate: ({ id }) => onChoose(id) }),
         },
       ],
     });
