@@ -1,11 +1,7 @@
-import { listAssetIds, type License } from '../domain/license';
+import { listAssetIds } from '../domain/license';
 import type { RecordChange } from '../domain/records';
 import type { Transaction } from '../services/Database';
 import { executeForValues, IN_JSON_ARRAY, insertRows } from './batchStatements';
-import { listSkippedRecords } from './skippedRecordRepository';
-
-/** Every format names a field that holds an asset id `…assetId`. */
-const ASSET_ID_FIELD_PATTERN = /assetId":"([A-Z0-9-]+)"/gi;
 
 /**
  * `staged`: the file is here, and no record refers to it yet.
@@ -43,31 +39,6 @@ export function insertLocalAssets(
      DO UPDATE SET localPath = excluded.localPath, syncState = 'pending'`,
     assets.map(({ id, localPath }) => [id, localPath]),
   );
-}
-
-/** Returns the live and earlier license versions that refer to an asset. */
-export async function listLicensesWithAssets(
-  transaction: Transaction,
-): Promise<License[]> {
-  // Matches "assetId" and "iconAssetId", which spares parsing the other rows.
-  const hasAsset = `instr(payload, 'ssetId":"') > 0`;
-  const rows = await transaction.execute<{ payload: string }>(
-    `SELECT payload FROM records WHERE type = 'license' AND ${hasAsset}
-     UNION ALL SELECT payload FROM license_revisions WHERE ${hasAsset}`,
-  );
-  return rows.map(row => JSON.parse(row.payload));
-}
-
-/** Covers records, revisions and skipped records. */
-export async function findReferencedAssetIds(
-  transaction: Transaction,
-): Promise<Set<string>> {
-  const licenses = await listLicensesWithAssets(transaction);
-  const skippedRecords = await listSkippedRecords(transaction);
-  const skippedAssetIds = skippedRecords.flatMap(({ body }) =>
-    [...body.matchAll(ASSET_ID_FIELD_PATTERN)].flatMap(([, id]) => id ?? []),
-  );
-  return new Set([...licenses.flatMap(listAssetIds), ...skippedAssetIds]);
 }
 
 /** Queues each new asset of `changes`, which also drops its tombstone. */

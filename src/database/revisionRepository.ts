@@ -4,11 +4,11 @@ import { executeForValues, IN_JSON_ARRAY, insertRows } from './batchStatements';
 
 export type RevisionReason = 'edit' | 'sync' | 'conflict' | 'delete';
 
-const RETENTION_MS = REVISION_RETENTION_DAYS * 86_400_000;
+export const REVISION_RETENTION_MS = REVISION_RETENTION_DAYS * 86_400_000;
 
 export const IS_UNREVIEWED_CONFLICT = `(reason = 'conflict' AND reviewedAt IS NULL)`;
 /** A conflict's retention starts at its review, so this is NULL before it. */
-export const EXPIRES_AT = `(IIF(reason = 'conflict', reviewedAt, storedAt) + ${RETENTION_MS})`;
+export const EXPIRES_AT = `(IIF(reason = 'conflict', reviewedAt, storedAt) + ${REVISION_RETENTION_MS})`;
 
 /** A version of a license that was replaced or deleted. */
 export interface NewRevision {

@@ -1,12 +1,13 @@
+import { findReferencedAssetIds } from '../database/assetReferences';
 import {
   deleteAssetTombstones,
-  findReferencedAssetIds,
   listAssets,
   putAssets,
   type AssetRow,
 } from '../database/assetRepository';
 import { deleteExpiredRevisions } from '../database/revisionRepository';
 import { readSyncState } from '../database/syncStateRepository';
+import type { License } from '../domain/license';
 import type { Transaction } from '../services/Database';
 import { logFailure } from '../services/logFailure';
 import type { Services } from '../services/Services';
@@ -74,7 +75,10 @@ async function deleteEntries(
  * Deletes expired revisions, temporary files, and the assets that nothing
  * refers to. Call it only at launch: an editor's staged file is unreferenced.
  */
-export async function cleanUpStorage(services: CleanupServices): Promise<void> {
+export async function cleanUpStorage(
+  services: CleanupServices,
+  liveLicenses?: readonly License[],
+): Promise<void> {
   const { clock, database, fileStore } = services;
   const assetDirectory = getAssetDirectory(fileStore);
   const fileNames = await fileStore.listDirectory(assetDirectory);
@@ -82,7 +86,10 @@ export async function cleanUpStorage(services: CleanupServices): Promise<void> {
   // Rows commit first, so an interruption leaves only files without a row.
   const retainedFileNames = await database.runTransaction(async transaction => {
     await deleteExpiredRevisions(transaction, clock.getTimeMs());
-    const referencedIds = await findReferencedAssetIds(transaction);
+    const referencedIds = await findReferencedAssetIds(
+      transaction,
+      liveLicenses,
+    );
     await reconcileAssetRows(transaction, referencedIds, new Set(fileNames));
     return new Set([...referencedIds].map(getAssetFileName));
   });

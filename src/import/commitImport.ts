@@ -1,7 +1,5 @@
-import {
-  findReferencedAssetIds,
-  insertLocalAssets,
-} from '../database/assetRepository';
+import { findReferencedAssetIds } from '../database/assetReferences';
+import { insertLocalAssets } from '../database/assetRepository';
 import {
   writeLocalChanges,
   type LocalChange,

@@ -1,9 +1,11 @@
 import { chunk, uniq } from 'es-toolkit/array';
 import {
-  deleteAssetTombstones,
   findReferencedAssetIds,
-  listAssets,
   listLicensesWithAssets,
+} from '../database/assetReferences';
+import {
+  deleteAssetTombstones,
+  listAssets,
   putAssets,
   type AssetRow,
 } from '../database/assetRepository';

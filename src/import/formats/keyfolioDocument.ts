@@ -13,14 +13,16 @@ const versionSchema = z.object({
 });
 
 /** What the document adds to each payload. The rest is kept as it is. */
-const recordSchema = z.looseObject({
+const timesSchema = z.object({
   updatedAt: z.iso.datetime().transform(Date.parse),
   lastOpenedAt: z.iso.datetime().nullish(),
 });
 
 const documentSchema = z.object({
   categories: z.array(
-    recordSchema.refine(record => categorySchema.safeParse(record).success),
+    timesSchema
+      .loose()
+      .refine(record => categorySchema.safeParse(record).success),
   ),
   licenses: z.array(z.unknown()),
 });
@@ -73,11 +75,14 @@ export async function readLicenseRecords(
 
   function readRecord(record: unknown): LicenseRow | FailedRow {
     const rowNumber = rows.length + failedRows.length + 1;
-    const { data } = recordSchema.safeParse(record);
-    if (!data) {
+    const { data: times } = timesSchema.safeParse(record);
+    if (!times) {
       return { rowNumber, reason: 'invalidRecord' };
     }
-    const { updatedAt, lastOpenedAt, ...payload } = data;
+    const { updatedAt, lastOpenedAt, ...payload } = record as Record<
+      string,
+      unknown
+    >;
     const { license, listWarnings } = adaptPayload(payload);
     if (!isLicense(license) || licenseIds.has(license.id)) {
       return { rowNumber, reason: 'invalidRecord' };
@@ -87,7 +92,7 @@ export async function readLicenseRecords(
     }
     licenseIds.add(license.id);
     const warnings = listWarnings(license);
-    return { rowNumber, license, warnings, updatedAt, lastOpenedAt };
+    return { rowNumber, license, warnings, ...times };
   }
 
   await forEachChunk(records, task, chunk => {

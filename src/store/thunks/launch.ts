@@ -5,6 +5,7 @@ import { getErrorCode } from '../../domain/errors';
 import { cleanUpStorage } from '../../files/cleanUpStorage';
 import { catchAndLog, logFailure } from '../../services/logFailure';
 import type { BackgroundTask } from '../listeners';
+import { selectLicenses } from '../selectors/library';
 import { libraryLoaded } from '../slices/librarySlice';
 import { launchStatusChanged } from '../slices/sessionSlice';
 import type { AppThunk } from '../store';
@@ -16,7 +17,7 @@ import { loadMissingAssets, startSync } from './sync';
 
 /** A failure leaves the stored data untouched, and shows in `launchStatus`. */
 export function launchApp(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, services) => {
+  return async (dispatch, getState, services) => {
     const { database, logger } = services;
     dispatch(launchStatusChanged('loading'));
     try {
@@ -36,7 +37,11 @@ export function launchApp(): AppThunk<Promise<void>> {
       return;
     }
     // Awaited, so that it never sees a file that an open editor has staged.
-    await catchAndLog(logger, 'cleanUpStorage', cleanUpStorage(services));
+    await catchAndLog(
+      logger,
+      'cleanUpStorage',
+      cleanUpStorage(services, selectLicenses(getState())),
+    );
     await catchAndLog(
       logger,
       'loadMissingAssets',

@@ -1,14 +1,14 @@
-import { reviewContent } from '../../../test/support/transfer';
-import { importLicenses } from './import';
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
 import { range } from 'es-toolkit/math';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { createFakeClock } from '../../../dev/fakes/fakeClock';
 import { buildLicense, queryDatabase } from '../../../test/support/builders';
 import { launchStore } from '../../../test/support/launchStore';
+import { reviewContent } from '../../../test/support/transfer';
 import { addCalendarDays } from '../../domain/calendarDate';
 import { recordsChanged } from '../slices/librarySlice';
 import { settingsChanged } from '../slices/settingsSlice';
+import { importLicenses } from './import';
 import { deleteLicenses, updateLicenses } from './licenses';
 import { LICENSE_CHANGE_DELAY_MS, startReminders } from './reminders';
 
