@@ -38,7 +38,7 @@ function commitPages(
 
 /**
  * Pulls every page. The first one commits at once. Later ones commit in groups
- * of growing size, since the list is sorted again after each commit.
+ * of growing size, since the list updates after each commit.
  */
 export async function pullRecords(context: SyncContext): Promise<void> {
   const { services } = context;
