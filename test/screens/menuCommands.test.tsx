@@ -57,12 +57,21 @@ test('Cancel closes a dialog', async () => {
   expect(screen.queryByText('Delete “Beta”?')).toBeNull();
 });
 
-test('Edit and Save change a license from the keyboard', async () => {
+test('Edit opens the selected license in the editor', async () => {
   const { services, user } = await renderApp(library);
   await openLicense(user, 'Beta');
 
   await sendMenuCommand(services, 'edit');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Beta');
+});
+
+test('Save stores the changes in the editor', async () => {
+  const { services, user } = await renderApp(library);
+  await openLicense(user, 'Beta');
+  await sendMenuCommand(services, 'edit');
   await user.paste(screen.getByLabelText('Name'), 'Gamma');
+
   await sendMenuCommand(services, 'save');
 
   expect(getLicenseRow('Gamma')).toBeSelected();
