@@ -5,8 +5,3 @@ declare const performance: { now(): number };
 declare class TextEncoder {
   encode(text: string): Uint8Array;
 }
-
-declare class TextDecoder {
-  constructor(encoding?: string, options?: { fatal?: boolean });
-  decode(bytes: Uint8Array): string;
-}

@@ -25,6 +25,7 @@ import { createMemoryFileStore, type MemoryFileStore } from './memoryFileStore';
 import { createMemoryStorage } from './memoryStorage';
 import { createSqlJsDatabase } from './sqlJsDatabase';
 import { webCryptoPasswordHasher } from './webCryptoPasswordHasher';
+import { webUtf8Decoder } from './webUtf8Decoder';
 
 type Overrides = Partial<Services> & { fileStore?: MemoryFileStore };
 
@@ -56,6 +57,7 @@ export function createFakeServices(overrides: Overrides = {}) {
     settingsStorage: createMemoryStorage(),
     syncStore: createFakeSyncStore(),
     urlOpener: createFakeUrlOpener(),
+    utf8Decoder: webUtf8Decoder,
     views: {} as NativeViews,
     zipArchive: createFflateZipArchive(fileStore),
     ...overrides,

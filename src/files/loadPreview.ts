@@ -1,5 +1,5 @@
 import type { FileReference } from '../domain/fileReference';
-import type { FileStore } from '../services/FileStore';
+import type { Services } from '../services/Services';
 import { getAssetPath } from './assetPaths';
 
 const MAX_TEXT_PREVIEW_BYTES = 500_000;
@@ -11,21 +11,9 @@ export type Preview =
   | { kind: 'text'; text: string }
   | { kind: 'none' };
 
-/** Returns null for binary content: invalid UTF-8, or a NUL byte. */
-function decodeText(bytes: Uint8Array): string | null {
-  if (bytes.includes(0)) {
-    return null;
-  }
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    return null;
-  }
-}
-
 /** License files have any extension, so text is recognized by its content. */
 export async function loadPreview(
-  fileStore: FileStore,
+  { fileStore, utf8Decoder }: Pick<Services, 'fileStore' | 'utf8Decoder'>,
   file: FileReference,
 ): Promise<Preview> {
   const path = getAssetPath(fileStore, file.assetId);
@@ -38,6 +26,9 @@ export async function loadPreview(
   if (file.sizeBytes > MAX_TEXT_PREVIEW_BYTES) {
     return { kind: 'none' };
   }
-  const text = decodeText(await fileStore.readBytes(path));
-  return text ? { kind: 'text', text } : { kind: 'none' };
+  const text = await utf8Decoder.decode(await fileStore.readBytes(path));
+  // Binary content is invalid UTF-8, or has a NUL byte.
+  return text && !text.includes('\0')
+    ? { kind: 'text', text }
+    : { kind: 'none' };
 }

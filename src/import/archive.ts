@@ -75,6 +75,7 @@ export function readJsonEntry(
   return withTemporaryDirectory(services, async directory => {
     await extractEntries(services, archive, [entry], directory);
     const path = `${directory}/${entry.name}`;
-    return parseJson(decodeUtf8(await services.fileStore.readBytes(path)));
+    const bytes = await services.fileStore.readBytes(path);
+    return parseJson(await decodeUtf8(services.utf8Decoder, bytes));
   });
 }

@@ -11,7 +11,13 @@ import type {
 
 export type ImportServices = Pick<
   Services,
-  'clock' | 'createUuid' | 'database' | 'fileStore' | 'logger' | 'zipArchive'
+  | 'clock'
+  | 'createUuid'
+  | 'database'
+  | 'fileStore'
+  | 'logger'
+  | 'utf8Decoder'
+  | 'zipArchive'
 >;
 
 export interface ImportFile {

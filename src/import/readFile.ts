@@ -1,5 +1,6 @@
 import { MAX_TEXT_BYTES } from '../domain/transferLimits';
 import type { FileStore } from '../services/FileStore';
+import type { Utf8Decoder } from '../services/Utf8Decoder';
 import { assertWithinLimit, ImportError } from './ImportError';
 
 /** Refuses a file over the text limit before any of it is read. */
@@ -16,13 +17,15 @@ export function hasZipSignature(bytes: Uint8Array): boolean {
   return String.fromCharCode(...bytes.subarray(0, 4)) === 'PK\x03\x04';
 }
 
-/** Drops a leading byte order mark. */
-export function decodeUtf8(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
+export async function decodeUtf8(
+  decoder: Utf8Decoder,
+  bytes: Uint8Array,
+): Promise<string> {
+  const text = await decoder.decode(bytes);
+  if (text === null) {
     throw new ImportError('notUtf8', 'bytes is not valid UTF-8');
   }
+  return text;
 }
 
 export function parseJson(text: string): unknown {

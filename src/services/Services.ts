@@ -19,6 +19,7 @@ import type { SecureStorage } from './SecureStorage';
 import type { SettingsStorage } from './SettingsStorage';
 import type { SyncStore } from './SyncStore';
 import type { UrlOpener } from './UrlOpener';
+import type { Utf8Decoder } from './Utf8Decoder';
 import type { ZipArchive } from './ZipArchive';
 
 /** Every device capability that the app uses. The entry file provides it. */
@@ -44,6 +45,7 @@ export interface Services {
   settingsStorage: SettingsStorage;
   syncStore: SyncStore;
   urlOpener: UrlOpener;
+  utf8Decoder: Utf8Decoder;
   views: NativeViews;
   zipArchive: ZipArchive;
 }

@@ -20,7 +20,7 @@ export const readKeyfolioFile: ReadSource = async (file, services, task) => {
   if (hasZipSignature(bytes)) {
     return readBackup(file, services, task);
   }
-  const text = decodeUtf8(bytes);
+  const text = await decodeUtf8(services.utf8Decoder, bytes);
   return /^\s*[{[]/.test(text)
     ? readJsonExport(parseJson(text), services, task)
     : parseCsvSource(text, [COMMON_SPELLINGS], task);

@@ -78,11 +78,12 @@ export async function parseCsvSource(
 export function createCsvReader(
   ...spellingTables: HeaderSpellings[]
 ): ReadSource<TableSource> {
-  return async (file, { fileStore }, task) => {
+  return async (file, { fileStore, utf8Decoder }, task) => {
     const bytes = await readLimitedBytes(fileStore, file.path);
     if (hasZipSignature(bytes)) {
       throw new ImportError('notTable', 'The file is a ZIP archive');
     }
-    return parseCsvSource(decodeUtf8(bytes), spellingTables, task);
+    const text = await decodeUtf8(utf8Decoder, bytes);
+    return parseCsvSource(text, spellingTables, task);
   };
 }

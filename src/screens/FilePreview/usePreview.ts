@@ -7,15 +7,15 @@ export type PreviewState = Preview | { kind: 'loading' } | { kind: 'failed' };
 
 /** Loads the preview once the file is on this device. */
 export function usePreview(file: FileReference, isOnDevice: boolean) {
-  const { fileStore } = useServices();
+  const services = useServices();
   const [preview, setPreview] = useState<PreviewState>({ kind: 'loading' });
   const reportFailure = useCallback(() => setPreview({ kind: 'failed' }), []);
 
   useEffect(() => {
     if (isOnDevice) {
-      loadPreview(fileStore, file).then(setPreview, reportFailure);
+      loadPreview(services, file).then(setPreview, reportFailure);
     }
-  }, [file, fileStore, isOnDevice, reportFailure]);
+  }, [file, isOnDevice, reportFailure, services]);
 
   return { preview, reportFailure };
 }

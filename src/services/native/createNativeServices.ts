@@ -22,6 +22,7 @@ import { syncStore } from './syncStore';
 import { createSystemPrompt } from './systemPrompt';
 import { startTimeZoneCacheResets } from './timeZoneCache';
 import { createUrlOpener } from './urlOpener';
+import { createUtf8Decoder } from './utf8Decoder';
 import { DatePicker } from './views/DatePicker';
 import { DropTarget } from './views/DropTarget';
 import { OptionPicker } from './views/OptionPicker';
@@ -58,6 +59,7 @@ export function createNativeServices(): Services {
     settingsStorage,
     syncStore,
     urlOpener: createUrlOpener(device.isMac),
+    utf8Decoder: createUtf8Decoder(),
     views: {
       DatePicker,
       DropTarget,
