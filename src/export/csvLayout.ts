@@ -23,7 +23,7 @@ export function escapeCell(text: string): string {
 }
 
 export function unescapeCell(cell: string): string {
-  const text = cell && cell.trim();
+  const text = cell.trim();
   return text[0] === "'" ? cell.trimStart().slice(1) : text;
 }
 

@@ -26,8 +26,15 @@ export type RowStatus =
   | 'duplicate'
   | 'duplicateInFile';
 
-export interface ClassifiedRow {
+/** The part of a row's classification that does not depend on the library. */
+interface FingerprintedRow {
   row: LicenseRow;
+  fingerprint: string;
+  /** An earlier row of the file has the same fingerprint. */
+  isRepeated: boolean;
+}
+
+export interface ClassifiedRow extends FingerprintedRow {
   status: RowStatus;
 }
 
@@ -68,8 +75,22 @@ function getFingerprint(license: License): string {
       ]);
 }
 
+export function fingerprintRows({
+  kind,
+  rows,
+}: ImportData): FingerprintedRow[] {
+  const fileFingerprints = new Set<string>();
+  return rows.map(row => {
+    const fingerprint = getFingerprint(row.license);
+    // Equal licenses in Keyfolio's JSON or backup were kept on purpose.
+    const isRepeated = kind === 'table' && fileFingerprints.has(fingerprint);
+    fileFingerprints.add(fingerprint);
+    return { row, fingerprint, isRepeated };
+  });
+}
+
 export function classifyRows(
-  { kind, rows }: ImportData,
+  rows: readonly FingerprintedRow[],
   { licenses, findRecord }: LibrarySnapshot,
 ): ClassifiedRow[] {
   // A license that the backup holds too is no duplicate of its other licenses.
@@ -78,26 +99,26 @@ export function classifyRows(
       .filter(({ id }) => !findRecord({ type: 'license', id }))
       .map(getFingerprint),
   );
-  const fileFingerprints = new Set<string>();
 
-  function getStatus({ license, updatedAt = 0 }: LicenseRow): RowStatus {
-    const stored = findRecord({ type: 'license', id: license.id });
+  function getStatus({
+    row,
+    fingerprint,
+    isRepeated,
+  }: FingerprintedRow): RowStatus {
+    const stored = findRecord({ type: 'license', id: row.license.id });
     if (stored?.payload) {
-      return stored.updatedAt < updatedAt ? 'update' : 'upToDate';
+      return stored.updatedAt < (row.updatedAt ?? 0) ? 'update' : 'upToDate';
     }
-    const fingerprint = getFingerprint(license);
     if (libraryFingerprints.has(fingerprint)) {
       return 'duplicate';
     }
-    // Equal licenses in Keyfolio's JSON or backup were kept on purpose.
-    if (kind === 'table' && fileFingerprints.has(fingerprint)) {
-      return 'duplicateInFile';
-    }
-    fileFingerprints.add(fingerprint);
-    return 'new';
+    return isRepeated ? 'duplicateInFile' : 'new';
   }
 
-  return rows.map(row => ({ row, status: getStatus(row) }));
+  return rows.map(item => {
+    const { row, fingerprint, isRepeated } = item;
+    return { row, fingerprint, isRepeated, status: getStatus(item) };
+  });
 }
 
 export function isDuplicate(status: RowStatus): boolean {

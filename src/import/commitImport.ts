@@ -45,7 +45,7 @@ async function writeRecords(
   // Classified again, since a sync may have changed the library meanwhile. A
   // row that the review showed as skipped stays skipped.
   const previousLibrary = await loadLibrarySnapshot(transaction, data);
-  const rows = classifyRows(data, previousLibrary).map((row, index) => {
+  const rows = classifyRows(reviewedRows, previousLibrary).map((row, index) => {
     const reviewedRow = reviewedRows[index] ?? row;
     return isImported(reviewedRow, includedRowNumbers) ? row : reviewedRow;
   });

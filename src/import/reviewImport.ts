@@ -3,6 +3,7 @@ import type { Currency } from '../domain/money';
 import type { Task } from '../services/task';
 import {
   classifyRows,
+  fingerprintRows,
   loadLibrarySnapshot,
   type ClassifiedRow,
   type LibrarySnapshot,
@@ -62,7 +63,7 @@ export async function reviewImport(
   return {
     data,
     library,
-    rows: classifyRows(data, library),
+    rows: classifyRows(fingerprintRows(data), library),
     recoverableFileCount: recoverableFiles.length,
   };
 }

@@ -48,7 +48,7 @@ function createColumnCollector() {
       targets[index] = target;
       cells[index] = text.replace(/\r\n?/g, '\n').trim();
     }
-    return cells;
+    return Array.from(cells, cell => cell ?? '');
   }
   return { headers, targets, arrangeCells };
 }

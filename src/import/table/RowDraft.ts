@@ -1,16 +1,8 @@
-import type { ColumnField } from '../../domain/columnTargets';
 import type { CustomField } from '../../domain/customField';
 import type { License } from '../../domain/license';
 import type { RowWarning, WarningCode } from '../importData';
 import { isPlaceholder } from './keywords';
-
-/** What the rows of one table share. */
-export interface TableLayout {
-  /** The header of each column, or a generated label where it has none. */
-  labels: readonly string[];
-  columnIndexes: Partial<Record<ColumnField, number>>;
-  createUuid: () => string;
-}
+import type { Column } from './mapColumns';
 
 /** A license while it is being filled from the cells of one row. */
 export class RowDraft {
@@ -19,39 +11,37 @@ export class RowDraft {
   constructor(
     readonly license: License,
     private readonly cells: readonly string[],
-    private readonly layout: TableLayout,
+    private readonly createUuid: () => string,
   ) {}
 
   /** Returns null for an empty cell, and for a field without a column. */
-  getCell(field: ColumnField): string | null {
-    const columnIndex = this.layout.columnIndexes[field];
-    return columnIndex === undefined ? null : this.cells[columnIndex] || null;
+  getCell(column: Column | undefined): string | null {
+    return (column && this.cells[column.index]) || null;
   }
 
   /** Returns null for a cell that `parse` rejects, and keeps that cell. */
   parseCell<Value>(
-    field: ColumnField,
+    column: Column | undefined,
     parse: (cell: string) => Value | undefined,
     code: WarningCode = 'unreadableValue',
   ): Value | null {
-    const cell = this.getCell(field);
+    const cell = this.getCell(column);
     if (cell === null) {
       return null;
     }
     const value = parse(cell);
     if (value === undefined && !isPlaceholder(cell)) {
-      this.keepCell(field, code);
+      this.keepCell(column, code);
     }
     return value ?? null;
   }
 
   /** Keeps a cell that its field cannot hold as a custom field, and warns. */
-  keepCell(field: ColumnField, code: WarningCode): void {
-    const label = this.layout.labels[this.layout.columnIndexes[field] ?? -1];
-    const value = this.getCell(field);
-    if (label && value) {
-      this.addCustomField(label, value);
-      this.warnings.push({ code, label, value });
+  keepCell(column: Column | undefined, code: WarningCode): void {
+    const value = this.getCell(column);
+    if (column && value) {
+      this.addCustomField(column.label, value);
+      this.warnings.push({ code, label: column.label, value });
     }
   }
 
@@ -60,12 +50,12 @@ export class RowDraft {
     value: string | null,
     type: CustomField['type'] = 'text',
   ): void {
-    const id = this.layout.createUuid();
+    const id = this.createUuid();
     this.license.customFields.push({ id, label, type, value, file: null });
   }
 
   addKey(keyValue: string, label: string | null): void {
-    const id = this.layout.createUuid();
+    const id = this.createUuid();
     this.license.keys.push({ id, label, keyValue, file: null });
   }
 }

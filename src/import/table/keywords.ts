@@ -5,9 +5,12 @@ import type {
   UpdateMode,
 } from '../../domain/license';
 
+const FULL_WIDTH_CHARACTER = /[\uff00-\uffef]/;
+const PLACEHOLDER = /^(n\/?a|#n\/a|n\.a\.|none|null|never|[-–—]+)$/i;
+
 /** Chinese and Japanese keyboards type digits and letters at full width. */
 export function toHalfWidth(text: string): string {
-  return /[\uff00-\uffef]/.test(text) ? text.normalize('NFKC') : text;
+  return FULL_WIDTH_CHARACTER.test(text) ? text.normalize('NFKC') : text;
 }
 
 /** Drops case, accents, spaces and punctuation: `One-time` is `onetime`. */
@@ -65,5 +68,5 @@ export const parseItemType = createKeywordParser([
 
 /** Matches what people type in a cell to say that it has no value. */
 export function isPlaceholder(text: string): boolean {
-  return /^(n\/?a|#n\/a|n\.a\.|none|null|never|[-–—]+)$/i.test(text);
+  return PLACEHOLDER.test(text);
 }

@@ -7,6 +7,19 @@ import type { HeaderRow } from './findHeader';
 
 const CHUNK_LENGTH = 1_000_000;
 
+type CleanCell = (cell: string) => string;
+
+/** Mutates `cells`: on Hermes, `map` takes several times as long. */
+function cleanCells(cells: string[], cleanCell: CleanCell): void {
+  let index = 0;
+  for (const cell of cells) {
+    if (cell) {
+      cells[index] = cleanCell(cell);
+    }
+    index += 1;
+  }
+}
+
 /**
  * Returns the header row and the rows below it that are not empty. `text` must
  * have LF line ends.
@@ -14,7 +27,7 @@ const CHUNK_LENGTH = 1_000_000;
 export function parseCsvRows(
   text: string,
   header: HeaderRow,
-  cleanCell: (cell: string) => string,
+  cleanCell: CleanCell,
   task: Task,
 ): Promise<TableRow[]> {
   const rows: TableRow[] = [];
@@ -34,10 +47,10 @@ export function parseCsvRows(
       );
     }
 
-    for (const rawCells of data) {
+    for (const cells of data) {
       rowNumber += 1;
-      assertWithinLimit('tooManyColumns', rawCells.length, MAX_COLUMN_COUNT);
-      const cells = rawCells.map(cleanCell);
+      assertWithinLimit('tooManyColumns', cells.length, MAX_COLUMN_COUNT);
+      cleanCells(cells, cleanCell);
       if (rowNumber >= header.rowNumber && cells.some(Boolean)) {
         rows.push({ rowNumber, cells });
       }

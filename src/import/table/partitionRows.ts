@@ -3,8 +3,8 @@ import { isWithinLength, MAX_NAME_LENGTH } from '../../domain/limits';
 import type { FailedRow, FailureReason } from '../importData';
 import type { TableRow } from '../importSource';
 import { parseItemType } from './keywords';
+import type { FieldColumns } from './mapColumns';
 import { parsePrice } from './parsePrice';
-import type { TableLayout } from './RowDraft';
 
 /** A line that only separates or encloses the rows, such as `-----`. */
 const RULE_PATTERN = /^[-=_*~`]{3,}$/;
@@ -21,14 +21,15 @@ function hasOnlyAmounts(cells: readonly string[], name: string): boolean {
 export function partitionRows(
   rows: readonly TableRow[],
   headers: readonly string[],
-  { name: nameIndex = -1, itemType, key1 = -1 }: TableLayout['columnIndexes'],
+  { name: nameColumn, itemType, key1 }: FieldColumns,
 ) {
+  const nameIndex = nameColumn?.index ?? -1;
   const parseItemTypeCell = memoize(parseItemType);
   function findFailure({ cells }: TableRow): FailureReason | undefined {
     const name = cells[nameIndex];
     if (
-      itemType !== undefined &&
-      parseItemTypeCell(cells[itemType] ?? '') !== 'license'
+      itemType &&
+      parseItemTypeCell(cells[itemType.index] ?? '') !== 'license'
     ) {
       return 'notLicense';
     }
@@ -43,7 +44,7 @@ export function partitionRows(
     }
     if (
       TOTAL_PATTERN.test(name) &&
-      !cells[key1] &&
+      !(key1 && cells[key1.index]) &&
       hasOnlyAmounts(cells, name)
     ) {
       return 'totalRow';
@@ -53,13 +54,13 @@ export function partitionRows(
 
   const namedRows: TableRow[] = [];
   const failedRows: FailedRow[] = [];
-  rows.forEach(row => {
+  for (const row of rows) {
     const reason = findFailure(row);
     if (reason) {
       failedRows.push({ rowNumber: row.rowNumber, reason });
     } else {
       namedRows.push(row);
     }
-  });
+  }
   return { namedRows, failedRows };
 }

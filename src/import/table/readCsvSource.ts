@@ -48,9 +48,7 @@ export async function parseCsvSource(
   }
 
   const isOwnExport = isKeyfolioHeader(header.cells);
-  const cleanCell = isOwnExport
-    ? unescapeCell
-    : (cell: string) => cell && cell.trim();
+  const cleanCell = isOwnExport ? unescapeCell : (cell: string) => cell.trim();
   const rows = await parseCsvRows(
     unpadQuotedCells(text, header.delimiter),
     header,

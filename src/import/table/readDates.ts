@@ -2,41 +2,38 @@ import type { CalendarDate } from '../../domain/calendarDate';
 import type { TableRow } from '../importSource';
 import { findColumnConvention } from './findColumnConvention';
 import { parseBilling, parseUpdateMode } from './keywords';
+import type { Column, FieldColumns } from './mapColumns';
 import { DATE_ORDERS, parseDate, type DateReadings } from './parseDate';
 import type { AskQuestion } from './questions';
-import type { RowDraft, TableLayout } from './RowDraft';
-
-type DateField = 'purchaseDate' | 'expiryDate' | 'updatesUntil';
+import type { RowDraft } from './RowDraft';
 
 /** Gives undefined for an unreadable cell, and null while the order is open. */
 type ParseCell = (cell: string) => CalendarDate | null | undefined;
 
 function createColumnParser(
-  field: DateField,
+  column: Column | undefined,
   rows: readonly TableRow[],
-  { columnIndexes, labels }: TableLayout,
   askQuestion: AskQuestion,
 ): ParseCell {
-  const columnIndex = columnIndexes[field];
-  if (columnIndex === undefined) {
+  if (!column) {
     return () => null;
   }
 
   const readingsByCell = new Map<string, DateReadings>();
-  rows.forEach(({ cells }) => {
-    const cell = cells[columnIndex];
+  for (const { cells } of rows) {
+    const cell = cells[column.index];
     if (cell && !readingsByCell.has(cell)) {
       readingsByCell.set(cell, parseDate(cell));
     }
-  });
+  }
   const decision = findColumnConvention(readingsByCell, DATE_ORDERS);
   const order =
     'convention' in decision
       ? decision.convention
       : askQuestion({
-          id: `dateOrder:${columnIndex}`,
+          id: `dateOrder:${column.index}`,
           kind: 'dateOrder',
-          header: labels[columnIndex],
+          header: column.label,
           example: decision.example,
           choices: DATE_ORDERS,
           answer: null,
@@ -54,14 +51,14 @@ function createColumnParser(
 /** Returns a function that sets the three dates of a draft. */
 export function createDateReader(
   rows: readonly TableRow[],
-  layout: TableLayout,
+  columns: FieldColumns,
   askQuestion: AskQuestion,
 ): (draft: RowDraft) => void {
-  const createParser = (field: DateField) =>
-    createColumnParser(field, rows, layout, askQuestion);
-  const parsePurchaseDate = createParser('purchaseDate');
-  const parseExpiryDate = createParser('expiryDate');
-  const parseUpdatesDate = createParser('updatesUntil');
+  const createParser = (column: Column | undefined) =>
+    createColumnParser(column, rows, askQuestion);
+  const parsePurchaseDate = createParser(columns.purchaseDate);
+  const parseExpiryDate = createParser(columns.expiryDate);
+  const parseUpdatesDate = createParser(columns.updatesUntil);
 
   // `Lifetime` and `Perpetual` say that there is no date.
   const parseExpiry: ParseCell = cell => {
@@ -79,16 +76,20 @@ export function createDateReader(
     const { license } = draft;
     const code = 'unreadableDate';
     const purchaseDate = draft.parseCell(
-      'purchaseDate',
+      columns.purchaseDate,
       parsePurchaseDate,
       code,
     );
-    const expiryDate = draft.parseCell('expiryDate', parseExpiry, code);
-    const updatesEnd = draft.parseCell('updatesUntil', parseUpdatesEnd, code);
+    const expiryDate = draft.parseCell(columns.expiryDate, parseExpiry, code);
+    const updatesEnd = draft.parseCell(
+      columns.updatesUntil,
+      parseUpdatesEnd,
+      code,
+    );
 
     license.purchaseDate = purchaseDate;
     if (purchaseDate && expiryDate && expiryDate < purchaseDate) {
-      draft.keepCell('expiryDate', 'expiryBeforePurchase');
+      draft.keepCell(columns.expiryDate, 'expiryBeforePurchase');
     } else {
       license.expiryDate = expiryDate;
     }

@@ -3,6 +3,7 @@ import { normalizePrice, CURRENCIES, type Currency } from '../../domain/money';
 import type { TableRow } from '../importSource';
 import { findColumnConvention } from './findColumnConvention';
 import { isPlaceholder } from './keywords';
+import type { Column, FieldColumns } from './mapColumns';
 import {
   DECIMAL_SEPARATORS,
   parseCurrency,
@@ -10,7 +11,7 @@ import {
   type PriceReadings,
 } from './parsePrice';
 import type { AskQuestion } from './questions';
-import type { RowDraft, TableLayout } from './RowDraft';
+import type { RowDraft } from './RowDraft';
 
 /** Yen have no fraction, so of two readings of `6,000` the integer is right. */
 function dropYenFraction(readings: PriceReadings): PriceReadings {
@@ -36,25 +37,24 @@ function intersectCurrencies(
 
 function readPriceColumn(
   rows: readonly TableRow[],
-  { columnIndexes, labels }: TableLayout,
+  column: Column | undefined,
   askQuestion: AskQuestion,
 ) {
-  const columnIndex = columnIndexes.price ?? -1;
-  const header = labels[columnIndex] ?? '';
+  const header = column?.label ?? '';
   const readingsByCell = new Map<string, PriceReadings>();
-  rows.forEach(({ cells }) => {
-    const cell = cells[columnIndex];
+  for (const { cells } of rows) {
+    const cell = column && cells[column.index];
     if (cell && !readingsByCell.has(cell) && !isPlaceholder(cell)) {
       readingsByCell.set(cell, dropYenFraction(parsePrice(cell)));
     }
-  });
+  }
 
   const decision = findColumnConvention(readingsByCell, DECIMAL_SEPARATORS);
   const separator =
     'convention' in decision
       ? decision.convention
       : askQuestion({
-          id: `decimalSeparator:${columnIndex}`,
+          id: `decimalSeparator:${column?.index}`,
           kind: 'decimalSeparator',
           header,
           example: decision.example,
@@ -75,13 +75,13 @@ function readPriceColumn(
 /** Returns a function that sets the price and the currency of a draft. */
 export function createPriceReader(
   rows: readonly TableRow[],
-  layout: TableLayout,
+  columns: FieldColumns,
   askQuestion: AskQuestion,
   defaultCurrency: Currency,
 ): (draft: RowDraft) => void {
   const { readingsByCell, separator, bareCurrencies } = readPriceColumn(
     rows,
-    layout,
+    columns.price,
     askQuestion,
   );
   const parseCurrencyCell = memoize((cell: string) =>
@@ -102,9 +102,11 @@ export function createPriceReader(
 
   return draft => {
     const { license } = draft;
-    const cell = draft.getCell('price') ?? '';
+    const cell = draft.getCell(columns.price) ?? '';
     const readings = readingsByCell.get(cell);
-    const rowCurrencies = parseCurrencyCell(draft.getCell('currency') ?? '');
+    const rowCurrencies = parseCurrencyCell(
+      draft.getCell(columns.currency) ?? '',
+    );
     const namedCurrencies = intersectCurrencies(
       readings?.currencies ?? CURRENCIES,
       rowCurrencies,
@@ -115,9 +117,9 @@ export function createPriceReader(
 
     if (currencies.length === 0) {
       if (readings) {
-        draft.keepCell('price', 'unsupportedCurrency');
+        draft.keepCell(columns.price, 'unsupportedCurrency');
       }
-      draft.keepCell('currency', 'unsupportedCurrency');
+      draft.keepCell(columns.currency, 'unsupportedCurrency');
       return;
     }
     if (rowCurrencies.length === 1) {
@@ -127,7 +129,7 @@ export function createPriceReader(
       return;
     }
     if (!amount) {
-      draft.keepCell('price', 'unreadablePrice');
+      draft.keepCell(columns.price, 'unreadablePrice');
       return;
     }
 
@@ -137,7 +139,7 @@ export function createPriceReader(
       license.price = price;
       license.currency = currency;
     } else if (currency) {
-      draft.keepCell('price', 'unreadablePrice');
+      draft.keepCell(columns.price, 'unreadablePrice');
     }
   };
 }

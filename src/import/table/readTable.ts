@@ -1,5 +1,4 @@
 import { memoize } from 'es-toolkit/function';
-import { isColumnField } from '../../domain/columnTargets';
 import { createBlankLicense, type License } from '../../domain/license';
 import {
   isWithinLength,
@@ -10,13 +9,14 @@ import type { Currency } from '../../domain/money';
 import { forEachChunk, type Task } from '../../services/task';
 import type { ImportData, ImportedCategory, LicenseRow } from '../importData';
 import type { TableRow, TableSource } from '../importSource';
+import { mapColumns } from './mapColumns';
 import { partitionRows } from './partitionRows';
 import { createQuestionnaire } from './questions';
 import { createDateReader } from './readDates';
 import { createPriceReader } from './readPrices';
 import { createTermsReader } from './readTerms';
-import { readTextFields } from './readTextFields';
-import { RowDraft, type TableLayout } from './RowDraft';
+import { createTextReader } from './readTextFields';
+import { RowDraft } from './RowDraft';
 import { applyHeaderSetting, type TableSettings } from './tableSettings';
 
 export interface TableContext {
@@ -58,47 +58,36 @@ export async function readTable(
   const labels = headers.map(
     (text, index) => text || getColumnLabel(index + 1),
   );
-  const layout: TableLayout = { labels, columnIndexes: {}, createUuid };
-  const customColumns: { index: number; label: string }[] = [];
-  targets.forEach((target, index) => {
-    if (isColumnField(target)) {
-      layout.columnIndexes[target] = index;
-    } else if (target === 'customField') {
-      customColumns.push({ index, label: labels[index] ?? '' });
-    }
-  });
+  const { columns, customColumns } = mapColumns(labels, targets);
   const lastHeaderIndex = headers.map(Boolean).lastIndexOf(true);
   const labelsLength = labels.join().length;
 
-  const { namedRows, failedRows } = partitionRows(
-    rows,
-    headers,
-    layout.columnIndexes,
-  );
+  const { namedRows, failedRows } = partitionRows(rows, headers, columns);
   const { questions, askQuestion } = createQuestionnaire(answers);
   const { categoriesByName, getCategoryId } =
     createCategoryCollector(createUuid);
-  const readDates = createDateReader(namedRows, layout, askQuestion);
+  const readTextFields = createTextReader(columns);
+  const readDates = createDateReader(namedRows, columns, askQuestion);
   const readPrice = createPriceReader(
     namedRows,
-    layout,
+    columns,
     askQuestion,
     defaultCurrency,
   );
-  const readTerms = createTermsReader(layout, askQuestion);
+  const readTerms = createTermsReader(columns, askQuestion);
 
   function readRow(row: TableRow): LicenseRow {
     const { rowNumber, cells } = row;
     const license = createBlankLicense(createUuid(), createdAt);
-    const draft = new RowDraft(license, cells, layout);
-    license.name = draft.getCell('name') ?? '';
+    const draft = new RowDraft(license, cells, createUuid);
+    license.name = draft.getCell(columns.name) ?? '';
     license.attachments = row.attachments ?? [];
-    license.categoryId = draft.parseCell('category', getCategoryId);
+    license.categoryId = draft.parseCell(columns.category, getCategoryId);
     readTextFields(draft);
     readDates(draft);
     readPrice(draft);
     readTerms(draft);
-    customColumns.forEach(({ index, label }) => {
+    for (const { index, label } of customColumns) {
       const cell = cells[index];
       if (cell) {
         draft.addCustomField(label, cell);
@@ -107,22 +96,23 @@ export async function readTable(
       if (cell && index > lastHeaderIndex && lastHeaderIndex >= 0) {
         draft.warnings.push({ code: 'extraCells', label, value: cell });
       }
-    });
-    const warnings = draft.warnings.concat(row.warnings ?? []);
-    return { rowNumber, license, warnings };
+    }
+    row.warnings?.forEach(warning => draft.warnings.push(warning));
+    return { rowNumber, license, warnings: draft.warnings };
   }
 
   function isTooLarge({ cells, attachments }: TableRow, license: License) {
-    const isSmall =
-      !attachments?.length &&
-      cells.reduce((length, cell) => length + cell.length, labelsLength) <
-        SAFE_TEXT_LENGTH;
+    let textLength = labelsLength;
+    for (const cell of cells) {
+      textLength += cell.length;
+    }
+    const isSmall = !attachments?.length && textLength < SAFE_TEXT_LENGTH;
     return !isSmall && !isWithinLicenseSize(JSON.stringify(license));
   }
 
   const licenseRows: LicenseRow[] = [];
-  await forEachChunk(namedRows, task, chunk =>
-    chunk.forEach(row => {
+  await forEachChunk(namedRows, task, chunk => {
+    for (const row of chunk) {
       const licenseRow = readRow(row);
       if (isTooLarge(row, licenseRow.license)) {
         failedRows.push({
@@ -132,8 +122,8 @@ export async function readTable(
       } else {
         licenseRows.push(licenseRow);
       }
-    }),
-  );
+    }
+  });
 
   return {
     kind: 'table',

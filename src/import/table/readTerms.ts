@@ -6,8 +6,9 @@ import {
   parseUpdateMode,
   type Billing,
 } from './keywords';
+import type { FieldColumns } from './mapColumns';
 import type { AskQuestion } from './questions';
-import type { RowDraft, TableLayout } from './RowDraft';
+import type { RowDraft } from './RowDraft';
 
 function toBillingPeriod(billing: Billing | null): BillingPeriod | null {
   return billing === 'monthly' || billing === 'yearly' ? billing : null;
@@ -18,14 +19,15 @@ function toBillingPeriod(billing: Billing | null): BillingPeriod | null {
  * the update mode of a draft whose dates are already set.
  */
 export function createTermsReader(
-  { columnIndexes }: TableLayout,
+  columns: FieldColumns,
   askQuestion: AskQuestion,
 ): (draft: RowDraft) => void {
   const parseBillingCell = memoize(parseBilling);
   const parseBooleanCell = memoize(parseBoolean);
   const parseUpdateModeCell = memoize(parseUpdateMode);
-  const hasBillingColumn =
-    (columnIndexes.licenseType ?? columnIndexes.billingPeriod) !== undefined;
+  const hasBillingColumn = Boolean(
+    columns.licenseType ?? columns.billingPeriod,
+  );
   const billingOfAllRows = hasBillingColumn
     ? null
     : askQuestion({
@@ -37,9 +39,10 @@ export function createTermsReader(
 
   return draft => {
     const { license } = draft;
-    const type = draft.parseCell('licenseType', parseBillingCell);
-    const period = draft.parseCell('billingPeriod', parseBillingCell);
-    const autoRenews = draft.parseCell('autoRenews', parseBooleanCell) ?? false;
+    const type = draft.parseCell(columns.licenseType, parseBillingCell);
+    const period = draft.parseCell(columns.billingPeriod, parseBillingCell);
+    const autoRenews =
+      draft.parseCell(columns.autoRenews, parseBooleanCell) ?? false;
     const impliedBilling = autoRenews ? 'subscription' : 'oneTime';
     const billing =
       type ?? period ?? toBillingPeriod(billingOfAllRows) ?? impliedBilling;
@@ -55,14 +58,14 @@ export function createTermsReader(
     }
 
     if (autoRenews && !license.expiryDate) {
-      draft.keepCell('autoRenews', 'dateMissing');
+      draft.keepCell(columns.autoRenews, 'dateMissing');
     } else {
       license.autoRenews = autoRenews;
     }
 
-    const updateMode = draft.parseCell('updateMode', parseUpdateModeCell);
+    const updateMode = draft.parseCell(columns.updateMode, parseUpdateModeCell);
     if (updateMode === 'untilDate' && !license.updatesUntil) {
-      draft.keepCell('updateMode', 'dateMissing');
+      draft.keepCell(columns.updateMode, 'dateMissing');
     } else if (updateMode) {
       license.updateMode = updateMode;
     }

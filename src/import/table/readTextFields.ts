@@ -7,13 +7,13 @@ import {
   WEB_URL_PATTERN,
 } from '../../domain/customField';
 import { isWithinLength, MAX_KEY_LENGTH } from '../../domain/limits';
+import type { Column, FieldColumns } from './mapColumns';
 import type { RowDraft } from './RowDraft';
 
-const KEY_COLUMNS = zipWith(
-  KEY_FIELDS,
-  KEY_LABEL_FIELDS,
-  (field, labelField) => ({ field, labelField }),
-);
+interface KeyColumns {
+  column: Column | undefined;
+  labelColumn: Column | undefined;
+}
 
 const HOST_PATTERN = /^[a-z\d-]+(\.[a-z\d-]+)*\.[a-z]{2,}([/?#]\S*)?$/i;
 
@@ -44,33 +44,45 @@ function parseCustomFields(cell: string) {
   }
 }
 
-function readKeys(draft: RowDraft): void {
-  KEY_COLUMNS.forEach(({ field, labelField }) => {
-    const keyValue = draft.getCell(field)?.trim();
-    const label = draft.getCell(labelField);
-    if (keyValue && isWithinLength(keyValue, MAX_KEY_LENGTH)) {
-      draft.addKey(keyValue, label);
-    } else if (keyValue || label) {
-      draft.keepCell(field, 'keyTooLong');
-      draft.keepCell(labelField, 'unreadableValue');
-    }
-  });
+function readKey(draft: RowDraft, { column, labelColumn }: KeyColumns): void {
+  const keyValue = draft.getCell(column)?.trim();
+  const label = draft.getCell(labelColumn);
+  if (keyValue && isWithinLength(keyValue, MAX_KEY_LENGTH)) {
+    draft.addKey(keyValue, label);
+  } else if (keyValue || label) {
+    draft.keepCell(column, 'keyTooLong');
+    draft.keepCell(labelColumn, 'unreadableValue');
+  }
 }
 
-/** Sets the fields whose reading does not depend on the rest of the column. */
-export function readTextFields(draft: RowDraft): void {
-  const { license } = draft;
-  license.vendor = draft.getCell('vendor');
-  license.version = draft.getCell('version');
-  license.licenseeName = draft.getCell('licenseeName');
-  license.licenseeEmail = draft.getCell('licenseeEmail');
-  license.orderNumber = draft.getCell('orderNumber');
-  license.notes = draft.getCell('notes');
-  license.websiteUrl = draft.parseCell('websiteUrl', parseWebsite);
-  readKeys(draft);
-  draft
-    .parseCell('customFields', parseCustomFields)
-    ?.forEach(({ label, value, type }) =>
-      draft.addCustomField(label, value, type),
-    );
+/**
+ * Returns a function that sets the fields whose reading does not depend on the
+ * rest of the column.
+ */
+export function createTextReader(
+  columns: FieldColumns,
+): (draft: RowDraft) => void {
+  const keys = zipWith(KEY_FIELDS, KEY_LABEL_FIELDS, (field, labelField) => ({
+    column: columns[field],
+    labelColumn: columns[labelField],
+  }));
+
+  return draft => {
+    const { license } = draft;
+    license.vendor = draft.getCell(columns.vendor);
+    license.version = draft.getCell(columns.version);
+    license.licenseeName = draft.getCell(columns.licenseeName);
+    license.licenseeEmail = draft.getCell(columns.licenseeEmail);
+    license.orderNumber = draft.getCell(columns.orderNumber);
+    license.notes = draft.getCell(columns.notes);
+    license.websiteUrl = draft.parseCell(columns.websiteUrl, parseWebsite);
+    for (const keyColumns of keys) {
+      readKey(draft, keyColumns);
+    }
+    draft
+      .parseCell(columns.customFields, parseCustomFields)
+      ?.forEach(({ label, value, type }) =>
+        draft.addCustomField(label, value, type),
+      );
+  };
 }

@@ -20,7 +20,6 @@ export type MatchHeader = (header: string) => HeaderMatch | undefined;
 /** Spares the header search from normalizing long cells of data. */
 const MAX_HEADER_LENGTH = 100;
 const SUFFIX_RANK_PENALTY = 1000;
-const EMPTY_COLUMN_RANK_PENALTY = 10_000;
 
 const SECRET_HEADER_PATTERN =
   /passw(or[dt])|passcode|passphrase|kennwort|one.?time.?code|credit.?card|card.?(number|no|holder)|security.?code|(^|[^a-z])(pwd?|t?otp|otpauth|2fa|pin|cvv|cvc|ccnum|card|iban)([^a-z]|$)/;
@@ -78,13 +77,17 @@ function listCandidates(table: Table, matchHeader: MatchHeader) {
     const field = /^(item)?type$/.test(normalizeKeyword(header))
       ? classifyTypeColumn(table, columnIndex)
       : match?.field;
-    if (!match || !field) {
-      return [];
-    }
-    const hasValues = table.rows.some(row => row.cells[columnIndex]);
-    const rank = match.rank + (hasValues ? 0 : EMPTY_COLUMN_RANK_PENALTY);
-    return { columnIndex, field, rank };
+    return match && field ? { columnIndex, field, rank: match.rank } : [];
   });
+}
+
+/** Of several columns for one field, an empty one loses to any other. */
+function chooseColumn(table: Table, rankedIndexes: readonly number[]) {
+  const hasValues = (index: number) => table.rows.some(row => row.cells[index]);
+  const [firstIndex] = rankedIndexes;
+  return rankedIndexes.length > 1
+    ? (rankedIndexes.find(hasValues) ?? firstIndex)
+    : firstIndex;
 }
 
 export function suggestTargets(
@@ -98,12 +101,16 @@ export function suggestTargets(
     ({ columnIndex }) => targets[columnIndex] !== 'ignored',
   );
 
-  const rankedCandidates = [...candidates].sort(
-    (left, right) =>
-      left.rank - right.rank || left.columnIndex - right.columnIndex,
-  );
-  for (const { columnIndex, field } of rankedCandidates) {
-    if (!targets.includes(field)) {
+  for (const field of COLUMN_FIELDS) {
+    const rankedIndexes = candidates
+      .filter(candidate => candidate.field === field)
+      .sort(
+        (left, right) =>
+          left.rank - right.rank || left.columnIndex - right.columnIndex,
+      )
+      .map(candidate => candidate.columnIndex);
+    const columnIndex = chooseColumn(table, rankedIndexes);
+    if (columnIndex !== undefined) {
       targets[columnIndex] = field;
     }
   }
