@@ -52,6 +52,8 @@ export async function writeLocalChanges(
   { clock, createUuid }: Pick<Services, 'clock' | 'createUuid'>,
 ): Promise<LocalChange[]> {
   const nowMs = clock.getTimeMs();
+  // Version ids are compared only within a record, so the changes share one.
+  const versionId = createUuid();
   const findRecord = await findRecords(transaction, changes);
   const writtenChanges: LocalChange[] = [];
   const records: StoredRecord[] = [];
@@ -73,7 +75,7 @@ export async function writeLocalChanges(
       updatedAt:
         change.updatedAt ??
         Math.max(nowMs, previous ? previous.updatedAt + 1 : 0),
-      versionId: createUuid(),
+      versionId,
       ancestorVersionIds: previous
         ? limitAncestors(change.type, [
             previous.versionId,
