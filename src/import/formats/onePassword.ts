@@ -20,6 +20,7 @@ import { readOtherCsv } from './otherCsv';
 
 const DATA_ENTRY_NAME = 'export.data';
 const SOFTWARE_LICENSE_CATEGORY = '100';
+const LINE_END = /\r\n?/g;
 
 const itemsSchema = z.array(z.looseObject({ categoryUuid: z.unknown() }));
 const exportSchema = z.object({
@@ -34,19 +35,26 @@ function createColumnCollector() {
   const targets: ColumnTarget[] = [];
   const indexesByColumnKey = new Map<string, number>();
 
+  function addColumn(columnKey: string, { header, target }: ItemCell): number {
+    const index = headers.length;
+    indexesByColumnKey.set(columnKey, index);
+    headers.push(header);
+    targets.push(target);
+    return index;
+  }
+
   function arrangeCells(itemCells: readonly ItemCell[]): string[] {
     const cells: string[] = [];
-    for (const { header, target, text } of itemCells) {
+    for (const cell of itemCells) {
       // An item may repeat a title, and each repetition needs its own column.
-      let columnKey = `${target}:${header}`;
-      while (cells[indexesByColumnKey.get(columnKey) ?? -1] !== undefined) {
+      let columnKey = `${cell.target}:${cell.header}`;
+      let index = indexesByColumnKey.get(columnKey);
+      while (index !== undefined && cells[index] !== undefined) {
         columnKey += '\n';
+        index = indexesByColumnKey.get(columnKey);
       }
-      const index = indexesByColumnKey.get(columnKey) ?? headers.length;
-      indexesByColumnKey.set(columnKey, index);
-      headers[index] = header;
-      targets[index] = target;
-      cells[index] = text.replace(/\r\n?/g, '\n').trim();
+      index ??= addColumn(columnKey, cell);
+      cells[index] = cell.text.replace(LINE_END, '\n').trim();
     }
     return Array.from(cells, cell => cell ?? '');
   }
@@ -114,13 +122,14 @@ const readArchive: ReadSource = async (file, services, task) => {
     archive.entriesByName.values(),
     services.createUuid,
   );
+  const compiledItemSchema = z.compile(licenseItemSchema);
   const rows: TableRow[] = [];
   const failedRows: FailedRow[] = [];
   await forEachChunk(items, task, chunk => {
     for (const item of chunk) {
       const rowNumber = rows.length + failedRows.length + 1;
       const isLicense = item.categoryUuid === SOFTWARE_LICENSE_CATEGORY;
-      const license = isLicense && licenseItemSchema.safeParse(item).data;
+      const license = isLicense && compiledItemSchema.safeParse(item).data;
       if (license) {
         rows.push({
           rowNumber,

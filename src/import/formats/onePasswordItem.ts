@@ -1,11 +1,14 @@
 import { z } from 'zod';
 import type { ColumnTarget } from '../../domain/columnTargets';
+import { createValidator } from '../../domain/createValidator';
 import { isSecretHeader } from '../table/suggestTargets';
 
 const documentSchema = z.object({
   documentId: z.string(),
   fileName: z.string(),
 });
+
+const isDocument = createValidator(documentSchema);
 
 const fieldSchema = z.object({
   id: z.string().default(''),
@@ -33,23 +36,44 @@ type LicenseItem = z.infer<typeof licenseItemSchema>;
 type Field = z.infer<typeof fieldSchema>;
 export type ItemDocument = z.infer<typeof documentSchema>;
 
+interface FieldEntry {
+  field: Field;
+  text: string;
+}
+
 export interface ItemCell {
   header: string;
   target: ColumnTarget;
   text: string;
 }
 
+interface StandardColumn extends Omit<ItemCell, 'text'> {
+  fieldIds: string[];
+}
+
 /** Each target takes the first of its field ids that has a value. */
-const STANDARD_COLUMNS: [string, ColumnTarget, ...fieldIds: string[]][] = [
-  ['license key', 'key1', 'reg_code'],
-  ['version', 'version', 'product_version'],
-  ['publisher', 'vendor', 'publisher_name'],
-  ['licensed to', 'licenseeName', 'reg_name'],
-  ['registered email', 'licenseeEmail', 'reg_email'],
-  ['website', 'websiteUrl', 'publisher_website', 'download_link', 'url'],
-  ['purchase date', 'purchaseDate', 'order_date'],
-  ['order number', 'orderNumber', 'order_number'],
-  ['order total', 'price', 'order_total', 'retail_price'],
+const STANDARD_COLUMNS: StandardColumn[] = [
+  { header: 'license key', target: 'key1', fieldIds: ['reg_code'] },
+  { header: 'version', target: 'version', fieldIds: ['product_version'] },
+  { header: 'publisher', target: 'vendor', fieldIds: ['publisher_name'] },
+  { header: 'licensed to', target: 'licenseeName', fieldIds: ['reg_name'] },
+  {
+    header: 'registered email',
+    target: 'licenseeEmail',
+    fieldIds: ['reg_email'],
+  },
+  {
+    header: 'website',
+    target: 'websiteUrl',
+    fieldIds: ['publisher_website', 'download_link', 'url'],
+  },
+  { header: 'purchase date', target: 'purchaseDate', fieldIds: ['order_date'] },
+  { header: 'order number', target: 'orderNumber', fieldIds: ['order_number'] },
+  {
+    header: 'order total',
+    target: 'price',
+    fieldIds: ['order_total', 'retail_price'],
+  },
 ];
 
 function flattenValue(value: unknown): string {
@@ -62,12 +86,19 @@ function flattenValue(value: unknown): string {
 }
 
 function getFieldText({ value }: Field): string {
-  const date = new Date(
-    typeof value.date === 'number' ? value.date * 1000 : NaN,
+  if ('file' in value) {
+    return '';
+  }
+  const date = typeof value.date === 'number' && new Date(value.date * 1000);
+  return date && !Number.isNaN(date.getTime())
+    ? date.toISOString().slice(0, 10)
+    : flattenValue(value);
+}
+
+function isSecretField({ title, value }: Field): boolean {
+  return (
+    'totp' in value || 'creditCardNumber' in value || isSecretHeader(title)
   );
-  return Number.isNaN(date.getTime())
-    ? flattenValue(value)
-    : date.toISOString().slice(0, 10);
 }
 
 function listFields({ details }: LicenseItem): Field[] {
@@ -78,47 +109,47 @@ export function listItemDocuments(item: LicenseItem): ItemDocument[] {
   return [
     item.details.documentAttributes,
     ...listFields(item).map(field => field.value.file),
-  ].flatMap(value => documentSchema.safeParse(value).data ?? []);
+  ].filter(isDocument);
+}
+
+/** Removes and returns the entry with the earliest of `fieldIds`. */
+function takeEntry(entries: FieldEntry[], fieldIds: readonly string[]) {
+  for (const id of fieldIds) {
+    const index = entries.findIndex(entry => entry.field.id === id);
+    if (index !== -1) {
+      return entries.splice(index, 1)[0];
+    }
+  }
+  return undefined;
 }
 
 export function listItemCells(item: LicenseItem): ItemCell[] {
-  const { title, url, tags } = item.overview;
-  const [firstTag = '', ...otherTags] = tags ?? [];
-  const fields = new Set(
-    [...listFields(item), { id: 'url', title: 'URL', value: { url } }].filter(
-      field => !('file' in field.value) && getFieldText(field),
-    ),
-  );
+  const { title, url } = item.overview;
+  const tags = item.overview.tags ?? [];
+  const entries = listFields(item)
+    .concat({ id: 'url', title: 'URL', value: { url } })
+    .map(field => ({ field, text: getFieldText(field) }))
+    .filter(entry => entry.text);
   const cells: ItemCell[] = [
     { header: 'title', target: 'name', text: title ?? '' },
-    { header: 'tag', target: 'category', text: firstTag },
+    { header: 'tag', target: 'category', text: tags[0] ?? '' },
     { header: 'notes', target: 'notes', text: item.details.notesPlain ?? '' },
   ];
 
-  for (const [header, target, ...fieldIds] of STANDARD_COLUMNS) {
-    const [field] = fieldIds.flatMap(id =>
-      [...fields].filter(candidate => candidate.id === id),
-    );
-    if (field) {
-      fields.delete(field);
-      cells.push({ header, target, text: getFieldText(field) });
+  for (const { header, target, fieldIds } of STANDARD_COLUMNS) {
+    const entry = takeEntry(entries, fieldIds);
+    if (entry) {
+      cells.push({ header, target, text: entry.text });
     }
   }
-  for (const field of fields) {
-    const isSecret =
-      'totp' in field.value ||
-      'creditCardNumber' in field.value ||
-      isSecretHeader(field.title);
-    cells.push({
-      header: field.title.trim(),
-      target: isSecret ? 'ignored' : 'customField',
-      text: getFieldText(field),
-    });
+  for (const { field, text } of entries) {
+    const target = isSecretField(field) ? 'ignored' : 'customField';
+    cells.push({ header: field.title.trim(), target, text });
   }
   cells.push({
     header: 'tags',
     target: 'customField',
-    text: otherTags.join(', '),
+    text: tags.slice(1).join(', '),
   });
   return cells;
 }
