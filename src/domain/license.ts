@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createValidator } from './createValidator';
 import { customFieldSchema, webUrlSchema } from './customField';
 import { CodedError } from './errors';
 import { fileReferenceSchema, type FileReference } from './fileReference';
@@ -95,6 +96,8 @@ export const licenseSchema = z
 
 export type License = z.infer<typeof licenseSchema>;
 export type LicenseKey = z.infer<typeof licenseKeySchema>;
+
+export const isValidLicense = createValidator(licenseSchema);
 
 /** Throws `invalidLicense`, with the ZodError as its cause. */
 export function assertValidLicense(license: License): void {

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { categorySchema, type Category } from './category';
+import { createValidator } from './createValidator';
 import { idSchema } from './id';
-import { licenseSchema, type License } from './license';
+import { isValidLicense, type License } from './license';
 
 /** Separate from the license, so that opening one is not an edit of it. */
 const licenseAccessSchema = z.object({
@@ -20,11 +21,11 @@ export interface RecordPayloads {
 
 export type RecordType = keyof RecordPayloads;
 
-export const payloadSchemas = {
-  license: licenseSchema,
-  category: categorySchema,
-  licenseAccess: licenseAccessSchema,
-} satisfies Record<RecordType, z.ZodType>;
+export const payloadValidators = {
+  license: isValidLicense,
+  category: createValidator(categorySchema),
+  licenseAccess: createValidator(licenseAccessSchema),
+} satisfies Record<RecordType, (payload: unknown) => boolean>;
 
 /** The new content of one record. A null payload deletes it. */
 export type RecordChange = {

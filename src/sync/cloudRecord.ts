@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import type { RecordKey, StoredRecord } from '../database/recordRepository';
+import { createValidator } from '../domain/createValidator';
 import { idSchema } from '../domain/id';
 import {
-  payloadSchemas,
+  payloadValidators,
   type RecordChange,
   type RecordType,
 } from '../domain/records';
@@ -22,6 +23,10 @@ const bodySchema = timestampSchema.extend({
   payload: z.object({ id: z.string() }).nullable(),
 });
 
+const isValidId = createValidator(idSchema);
+const hasTimestamp = createValidator(timestampSchema);
+const isValidBody = createValidator(bodySchema);
+
 export interface RemoteVersion {
   record: StoredRecord;
   /** The parsed payload, with the fields that this release does not know. */
@@ -37,8 +42,7 @@ export function parseRecordName(name: string): RecordKey | null {
   const separatorIndex = name.indexOf('_');
   const type = name.slice(0, separatorIndex);
   const id = name.slice(separatorIndex + 1);
-  return Object.keys(payloadSchemas).includes(type) &&
-    idSchema.safeParse(id).success
+  return Object.keys(payloadValidators).includes(type) && isValidId(id)
     ? { type: type as RecordType, id }
     : null;
 }
@@ -59,11 +63,13 @@ export function encodeRecord(record: StoredRecord): SyncChange {
   };
 }
 
-function parseBody<Body>(text: string, schema: z.ZodType<Body>): Body | null {
+function parseBody<Body>(
+  text: string,
+  isValid: (body: unknown) => body is Body,
+): Body | null {
   try {
-    const body = JSON.parse(text);
-    // The schema's output would lack the payload's other fields.
-    return schema.safeParse(body).success ? body : null;
+    const body: unknown = JSON.parse(text);
+    return isValid(body) ? body : null;
   } catch {
     return null;
   }
@@ -71,7 +77,7 @@ function parseBody<Body>(text: string, schema: z.ZodType<Body>): Body | null {
 
 /** Works on a body of any format. Returns null for a corrupt one. */
 export function readUpdatedAt(text: string): number | null {
-  return parseBody(text, timestampSchema)?.updatedAt ?? null;
+  return parseBody(text, hasTimestamp)?.updatedAt ?? null;
 }
 
 /** Returns null when the record is invalid or has a later format. */
@@ -81,7 +87,7 @@ export function decodeRecord({
   changeTag,
 }: SyncChange): RemoteVersion | null {
   const key = parseRecordName(name);
-  const body = parseBody(text, bodySchema);
+  const body = parseBody(text, isValidBody);
   if (!key || !body) {
     return null;
   }
@@ -89,9 +95,7 @@ export function decodeRecord({
   const { updatedAt, versionId, ancestorVersionIds, purged, payload } = body;
   const isValid =
     payload === null ||
-    (payload.id === id &&
-      !purged &&
-      payloadSchemas[type].safeParse(payload).success);
+    (payload.id === id && !purged && payloadValidators[type](payload));
   if (!isValid) {
     return null;
   }

@@ -214,6 +214,18 @@ test('skips a license whose asset id is a path', async () => {
   expect(failedRows).toEqual([{ rowNumber: 1, reason: 'invalidRecord' }]);
 });
 
+test('skips a license whose keys are nested under __proto__', async () => {
+  const { backup } = await createBackedUpDevice();
+  const archive = changeDocument(backup, document => {
+    const { keys, ...fields } = document.licenses[0];
+    document.licenses[0] = { ...fields, ['__proto__']: { keys } };
+  });
+
+  const { failedRows } = await readContent(archive, options);
+
+  expect(failedRows).toEqual([{ rowNumber: 1, reason: 'invalidRecord' }]);
+});
+
 test('refuses a file that is larger than the archive lists', async () => {
   const { backup } = await createBackedUpDevice();
   const target = await launchStore();

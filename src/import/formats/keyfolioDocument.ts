@@ -1,6 +1,8 @@
+import { omitBy } from 'es-toolkit/object';
 import { z } from 'zod';
 import { categorySchema, type Category } from '../../domain/category';
-import { licenseSchema, type License } from '../../domain/license';
+import { createValidator } from '../../domain/createValidator';
+import { isValidLicense, type License } from '../../domain/license';
 import { isWithinLicenseSize } from '../../domain/limits';
 import { FORMAT_NAME, FORMAT_VERSION } from '../../export/libraryDocument';
 import { forEachChunk, type Task } from '../../services/task';
@@ -14,9 +16,10 @@ const versionSchema = z.object({
 
 /** What the document adds to each payload. The rest is kept as it is. */
 const timesSchema = z.object({
-  updatedAt: z.iso.datetime().transform(Date.parse),
+  updatedAt: z.iso.datetime(),
   lastOpenedAt: z.iso.datetime().nullish(),
 });
+const hasTimes = createValidator(timesSchema);
 
 const documentSchema = z.object({
   categories: z.array(
@@ -49,19 +52,28 @@ export function parseDocument(json: unknown): ParsedDocument {
   for (const { updatedAt, ...fields } of data.categories) {
     const payload = fields as Category;
     const { id, name } = payload;
-    categoriesById.set(id, { id, name, payload, updatedAt });
+    categoriesById.set(id, {
+      id,
+      name,
+      payload,
+      updatedAt: Date.parse(updatedAt),
+    });
   }
   return { categories: [...categoriesById.values()], licenses: data.licenses };
 }
 
-/** Returns the payload to validate, and the warnings that apply if it passes. */
+/**
+ * Returns the payload to validate, and the warnings that apply if it passes.
+ * It may mutate `payload`.
+ */
 type AdaptPayload = (payload: Record<string, unknown>) => {
   license: unknown;
   listWarnings: (license: License) => LicenseRow['warnings'];
 };
 
-function isLicense(value: unknown): value is License {
-  return licenseSchema.safeParse(value).success;
+/** Fields under `__proto__` would pass validation, and then not be stored. */
+function isPayloadKey(key: string): boolean {
+  return key !== 'updatedAt' && key !== 'lastOpenedAt' && key !== '__proto__';
 }
 
 export async function readLicenseRecords(
@@ -75,24 +87,25 @@ export async function readLicenseRecords(
 
   function readRecord(record: unknown): LicenseRow | FailedRow {
     const rowNumber = rows.length + failedRows.length + 1;
-    const { data: times } = timesSchema.safeParse(record);
-    if (!times) {
+    if (!hasTimes(record)) {
       return { rowNumber, reason: 'invalidRecord' };
     }
-    const { updatedAt, lastOpenedAt, ...payload } = record as Record<
-      string,
-      unknown
-    >;
+    const payload = omitBy(record, (_value, key) => !isPayloadKey(key));
     const { license, listWarnings } = adaptPayload(payload);
-    if (!isLicense(license) || licenseIds.has(license.id)) {
+    if (!isValidLicense(license) || licenseIds.has(license.id)) {
       return { rowNumber, reason: 'invalidRecord' };
     }
     if (!isWithinLicenseSize(JSON.stringify(license))) {
       return { rowNumber, reason: 'licenseTooLarge' };
     }
     licenseIds.add(license.id);
-    const warnings = listWarnings(license);
-    return { rowNumber, license, warnings, ...times };
+    return {
+      rowNumber,
+      license,
+      warnings: listWarnings(license),
+      updatedAt: Date.parse(record.updatedAt),
+      lastOpenedAt: record.lastOpenedAt,
+    };
   }
 
   await forEachChunk(records, task, chunk => {

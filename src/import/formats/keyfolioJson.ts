@@ -1,40 +1,39 @@
 import { z } from 'zod';
+import { createValidator } from '../../domain/createValidator';
 import { MAX_ROW_COUNT } from '../../domain/transferLimits';
 import type { Task } from '../../services/task';
+import type { RowWarning } from '../importData';
 import { assertWithinLimit } from '../ImportError';
 import type { ImportServices, ImportSource } from '../importSource';
 import { parseDocument, readLicenseRecords } from './keyfolioDocument';
 
 const fileSchema = z.object({ title: z.string() });
-const entriesSchema = z.array(z.looseObject({ file: fileSchema.nullable() }));
-const fileTitlesSchema = z.object({
-  keys: entriesSchema,
-  customFields: entriesSchema,
-  attachments: z.array(fileSchema),
-});
+const entriesSchema = z.array(z.object({ file: fileSchema.nullable() }));
+const hasFileTitles = createValidator(
+  z.object({
+    keys: entriesSchema,
+    customFields: entriesSchema,
+    attachments: z.array(fileSchema),
+  }),
+);
 
 /** The export has titles in place of files. Each is dropped with a warning. */
 function removeFiles(payload: Record<string, unknown>, id: string) {
-  const { data } = fileTitlesSchema.safeParse(payload);
-  if (!data) {
+  if (!hasFileTitles(payload)) {
     return { license: null, listWarnings: () => [] };
   }
-  const { keys, customFields, attachments } = data;
-  const files = [...keys, ...customFields].flatMap(entry => entry.file ?? []);
+  const entries = payload.keys.concat(payload.customFields);
+  const warnings = entries
+    .flatMap(entry => entry.file ?? [])
+    .concat(payload.attachments)
+    .map<RowWarning>(({ title }) => ({
+      code: 'fileNotIncluded',
+      label: title,
+    }));
+  entries.forEach(entry => (entry.file = null));
   return {
-    license: {
-      ...payload,
-      id,
-      iconAssetId: null,
-      keys: keys.map(key => ({ ...key, file: null })),
-      customFields: customFields.map(field => ({ ...field, file: null })),
-      attachments: [],
-    },
-    listWarnings: () =>
-      [...files, ...attachments].map(({ title }) => ({
-        code: 'fileNotIncluded' as const,
-        label: title,
-      })),
+    license: Object.assign(payload, { id, iconAssetId: null, attachments: [] }),
+    listWarnings: () => warnings,
   };
 }
 
