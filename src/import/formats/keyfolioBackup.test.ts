@@ -217,8 +217,10 @@ test('skips a license whose asset id is a path', async () => {
 test('skips a license whose keys are nested under __proto__', async () => {
   const { backup } = await createBackedUpDevice();
   const archive = changeDocument(backup, document => {
-    const { keys, ...fields } = document.licenses[0];
-    document.licenses[0] = { ...fields, ['__proto__']: { keys } };
+    const json = JSON.stringify(document.licenses[0]);
+    document.licenses[0] = JSON.parse(
+      json.replace('"keys":', '"__proto__":{"keys":[]},"otherKeys":'),
+    );
   });
 
   const { failedRows } = await readContent(archive, options);

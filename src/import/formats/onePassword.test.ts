@@ -65,6 +65,20 @@ test('reads the plain email of an older export', async () => {
   expect(licenses[0].licenseeEmail).toBe('ada@example.com');
 });
 
+test('reads an item that lacks a field of an earlier item', async () => {
+  const archive = buildArchive([
+    buildItem([buildField('product_version', { string: '2.1' })]),
+    buildItem([buildField('reg_code', { string: '0042-DW' })]),
+  ]);
+
+  const { licenses } = await readContent(archive, options);
+
+  expect(licenses).toMatchObject([
+    { version: '2.1', keys: [] },
+    { version: null, keys: [{ keyValue: '0042-DW' }] },
+  ]);
+});
+
 test('keeps two fields with the same title', async () => {
   const item = buildItem([
     buildField('a', { string: '1' }, 'seat'),

@@ -18,6 +18,12 @@ describe('columns', () => {
     expect(listField(data, 'price')).toEqual(['49.00']);
   });
 
+  test('prefers the retail price to an empty order total', async () => {
+    const data = await readContent('Name,Retail price,Total\nAlpha,$99,');
+
+    expect(listField(data, 'price')).toEqual(['99.00']);
+  });
+
   test('keeps a fifth key as a custom field', async () => {
     const { licenses } = await readContent(
       'Name,Key 1,Key 2,Key 3,Key 4,Key 5\nA,1,2,3,4,5',
