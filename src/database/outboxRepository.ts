@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit/array';
+import type { RecordType } from '../domain/records';
 import type { Transaction } from '../services/Database';
 import { executeForValues, IN_JSON_ARRAY } from './batchStatements';
 import type { RecordKey, StoredRecord } from './recordRepository';
@@ -7,10 +7,30 @@ export interface OutboxEntry extends RecordKey {
   entryId: number;
 }
 
+interface OutboxBatch {
+  type: RecordType;
+  operation: 'upsert' | 'delete';
+  ids: readonly string[];
+}
+
 /**
  * A record has at most one entry, and queuing it again gives the entry a new
  * id. Acknowledging a push by entry id therefore keeps a later edit queued.
  */
+export async function queueBatch(
+  transaction: Transaction,
+  { type, operation, ids }: OutboxBatch,
+  queuedAt: number,
+): Promise<void> {
+  if (ids.length > 0) {
+    await transaction.execute(
+      `INSERT OR REPLACE INTO outbox (recordType, recordId, op, queuedAt)
+       SELECT ?, value, ?, ? FROM json_each(?)`,
+      [type, operation, queuedAt, JSON.stringify(ids)],
+    );
+  }
+}
+
 export async function queueRecords(
   transaction: Transaction,
   records: readonly StoredRecord[],
@@ -18,22 +38,14 @@ export async function queueRecords(
 ): Promise<void> {
   const getOperation = (record: StoredRecord) =>
     record.payload === null ? 'delete' : 'upsert';
-  for (const [type, group] of Object.entries(
-    groupBy(records, record => record.type),
-  )) {
-    for (const [operation, entries] of Object.entries(
-      groupBy(group, getOperation),
-    )) {
-      await transaction.execute(
-        `INSERT OR REPLACE INTO outbox (recordType, recordId, op, queuedAt)
-         SELECT ?, value, ?, ? FROM json_each(?)`,
-        [
-          type,
-          operation,
-          queuedAt,
-          JSON.stringify(entries.map(({ id }) => id)),
-        ],
-      );
+  for (const type of new Set(records.map(record => record.type))) {
+    for (const operation of ['upsert', 'delete'] as const) {
+      const ids = records
+        .filter(
+          record => record.type === type && getOperation(record) === operation,
+        )
+        .map(record => record.id);
+      await queueBatch(transaction, { type, operation, ids }, queuedAt);
     }
   }
 }

@@ -1,6 +1,11 @@
 import type { Library, RecordPayloads, RecordType } from '../domain/records';
 import type { Transaction } from '../services/Database';
-import { executeForValues, IN_JSON_ARRAY, insertRows } from './batchStatements';
+import {
+  executeForRows,
+  executeForValues,
+  IN_JSON_ARRAY,
+  insertRows,
+} from './batchStatements';
 
 export interface RecordKey {
   type: RecordType;
@@ -105,6 +110,26 @@ export function putRecords(
       record.changeTag,
       Number(record.payload === null),
     ]),
+  );
+}
+
+/** Stores a first version of each record. Rejects if one already exists. */
+export function insertFirstVersions(
+  transaction: Transaction,
+  {
+    type,
+    updatedAt,
+    versionId,
+  }: Pick<StoredRecord, 'type' | 'updatedAt' | 'versionId'>,
+  rows: readonly [id: string, payload: string][],
+): Promise<void> {
+  return executeForRows(
+    transaction,
+    valuesClause =>
+      `INSERT INTO records (${COLUMNS}, deleted)
+       SELECT ?, column1, ?, ?, '[]', column2, 0, NULL, 0 FROM (${valuesClause})`,
+    rows,
+    [type, updatedAt, versionId],
   );
 }
 

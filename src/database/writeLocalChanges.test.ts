@@ -5,7 +5,7 @@ import {
   readLibrary,
   seedLibrary,
 } from '../../test/support/builders';
-import { writeLocalChanges } from './writeLocalChanges';
+import { writeLocalChanges, writeNewLicenses } from './writeLocalChanges';
 
 const license = buildLicense();
 let services;
@@ -92,4 +92,42 @@ test('text with SQL syntax and control characters is stored exactly', async () =
   await writeLicense({ ...license, notes });
 
   expect((await readLibrary(services)).license[0].notes).toBe(notes);
+});
+
+describe('writeNewLicenses', () => {
+  async function writeToEmptyLibrary(writeChanges, changes) {
+    const target = createFakeServices({ createUuid: () => 'version-1' });
+    await seedLibrary(target, {});
+    await target.database.runTransaction(transaction =>
+      writeChanges(transaction, changes, target),
+    );
+    return {
+      records: await queryDatabase(target, 'SELECT * FROM records'),
+      outbox: await queryDatabase(target, 'SELECT * FROM outbox'),
+      assets: await queryDatabase(target, 'SELECT * FROM assets'),
+    };
+  }
+
+  test('stores the same rows as writeLocalChanges, across statements', async () => {
+    const changes = Array.from({ length: 501 }, (_, index) => {
+      const payload = buildLicense({ iconAssetId: `icon-${index}` });
+      return { type: 'license', id: payload.id, payload };
+    });
+
+    const tables = await writeToEmptyLibrary(writeNewLicenses, changes);
+
+    expect(tables).toEqual(
+      await writeToEmptyLibrary(writeLocalChanges, changes),
+    );
+  });
+
+  test('rejects an id that is already stored', async () => {
+    const change = { type: 'license', id: license.id, payload: license };
+
+    await expect(
+      services.database.runTransaction(transaction =>
+        writeNewLicenses(transaction, [change], services),
+      ),
+    ).rejects.toThrow('UNIQUE constraint failed');
+  });
 });

@@ -1,12 +1,18 @@
 import { CodedError } from '../domain/errors';
+import type { License } from '../domain/license';
 import { isWithinLicenseSize, MAX_LICENSE_BYTES } from '../domain/limits';
 import type { RecordChange } from '../domain/records';
 import type { Transaction } from '../services/Database';
 import type { Services } from '../services/Services';
 import { limitAncestors } from './ancestors';
 import { registerAssets } from './assetRepository';
-import { queueRecords } from './outboxRepository';
-import { findRecords, putRecords, type StoredRecord } from './recordRepository';
+import { queueBatch, queueRecords } from './outboxRepository';
+import {
+  findRecords,
+  insertFirstVersions,
+  putRecords,
+  type StoredRecord,
+} from './recordRepository';
 import {
   deleteLicenseRevisions,
   insertRevisions,
@@ -23,12 +29,18 @@ export type LocalChange = RecordChange & {
   updatedAt?: number;
 };
 
-function serializePayload({ id, payload }: LocalChange): string | null {
-  const json = payload && JSON.stringify(payload);
-  if (json && !isWithinLicenseSize(json)) {
+export interface NewLicenseChange {
+  type: 'license';
+  id: string;
+  payload: License;
+}
+
+function serializePayload(payload: { id: string }): string {
+  const json = JSON.stringify(payload);
+  if (!isWithinLicenseSize(json)) {
     throw new CodedError(
       'licenseTooLarge',
-      `The payload of record ${id} exceeds ${MAX_LICENSE_BYTES} bytes`,
+      `The payload of record ${payload.id} exceeds ${MAX_LICENSE_BYTES} bytes`,
     );
   }
   return json;
@@ -42,9 +54,9 @@ function getRevisionReason(change: LocalChange): RevisionReason {
 }
 
 /**
- * The only writer of local changes: stores each record, the license version
- * that it replaces and its outbox entry. `changes` must be valid and name each
- * record once. Resolves to the changes that made a difference.
+ * Stores each record, the license version that it replaces and its outbox
+ * entry. `changes` must be valid and name each record once. Resolves to the
+ * changes that made a difference.
  */
 export async function writeLocalChanges(
   transaction: Transaction,
@@ -61,7 +73,7 @@ export async function writeLocalChanges(
 
   for (const change of changes) {
     const previous = findRecord(change);
-    const payload = serializePayload(change);
+    const payload = change.payload && serializePayload(change.payload);
     const purged = change.purged ?? false;
     // A purged license can still have a conflict revision to purge.
     const isPurge = purged && previous !== undefined;
@@ -106,4 +118,25 @@ export async function writeLocalChanges(
   await registerAssets(transaction, writtenChanges);
   await queueRecords(transaction, records, nowMs);
   return writtenChanges;
+}
+
+/**
+ * Stores what `writeLocalChanges` would for licenses with newly generated ids,
+ * without looking up earlier versions. Rejects if an id is already stored.
+ */
+export async function writeNewLicenses(
+  transaction: Transaction,
+  changes: readonly NewLicenseChange[],
+  { clock, createUuid }: Pick<Services, 'clock' | 'createUuid'>,
+): Promise<void> {
+  const type = 'license';
+  const nowMs = clock.getTimeMs();
+  const ids = changes.map(change => change.id);
+  await insertFirstVersions(
+    transaction,
+    { type, updatedAt: nowMs, versionId: createUuid() },
+    changes.map(({ id, payload }) => [id, serializePayload(payload)]),
+  );
+  await registerAssets(transaction, changes);
+  await queueBatch(transaction, { type, operation: 'upsert', ids }, nowMs);
 }

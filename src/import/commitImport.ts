@@ -2,7 +2,9 @@ import { findReferencedAssetIds } from '../database/assetReferences';
 import { insertLocalAssets } from '../database/assetRepository';
 import {
   writeLocalChanges,
+  writeNewLicenses,
   type LocalChange,
+  type NewLicenseChange,
 } from '../database/writeLocalChanges';
 import { CodedError } from '../domain/errors';
 import { getAssetPath, getRelativeAssetPath } from '../files/assetPaths';
@@ -53,14 +55,23 @@ async function writeRecords(
     .filter(row => isImported(row, includedRowNumbers))
     .map(({ row }) => row);
 
+  // Only a backup keeps the ids of its licenses.
+  const isNewLicense = (change: LocalChange): change is NewLicenseChange =>
+    change.type === 'license' && data.kind !== 'backup';
+
   let changes: LocalChange[] = [];
   await forEachChunk(
     buildImportChanges(data, importedRows, previousLibrary),
     task,
     async chunk => {
-      changes = changes.concat(
-        await writeLocalChanges(transaction, chunk, services),
+      const newLicenses = chunk.filter(isNewLicense);
+      const writtenChanges = await writeLocalChanges(
+        transaction,
+        chunk.filter(change => !isNewLicense(change)),
+        services,
       );
+      await writeNewLicenses(transaction, newLicenses, services);
+      changes = changes.concat(writtenChanges, newLicenses);
     },
   );
   return { rows, changes, previousLibrary };

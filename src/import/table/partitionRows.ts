@@ -10,6 +10,10 @@ import { parsePrice } from './parsePrice';
 const RULE_PATTERN = /^[-=_*~`]{3,}$/;
 const TOTAL_PATTERN = /^((grand |sub)?totals?|sum|summe|gesamt):?$/i;
 
+function isRule(cells: readonly string[], name: string): boolean {
+  return RULE_PATTERN.test(name) && cells.join('') === name;
+}
+
 function hasOnlyAmounts(cells: readonly string[], name: string): boolean {
   return cells
     .filter(cell => cell && cell !== name)
@@ -33,7 +37,8 @@ export function partitionRows(
     ) {
       return 'notLicense';
     }
-    if (!name || (RULE_PATTERN.test(name) && cells.join('') === name)) {
+    const hasKey = Boolean(key1 && cells[key1.index]);
+    if (!name || (!hasKey && isRule(cells, name))) {
       return 'nameMissing';
     }
     if (
@@ -42,11 +47,7 @@ export function partitionRows(
     ) {
       return 'repeatedHeader';
     }
-    if (
-      TOTAL_PATTERN.test(name) &&
-      !(key1 && cells[key1.index]) &&
-      hasOnlyAmounts(cells, name)
-    ) {
+    if (!hasKey && TOTAL_PATTERN.test(name) && hasOnlyAmounts(cells, name)) {
       return 'totalRow';
     }
     return isWithinLength(name, MAX_NAME_LENGTH) ? undefined : 'nameTooLong';
