@@ -69,7 +69,8 @@ export function parseCsvRows(
       parser.resume();
     }
 
-    Papa.parse<string[]>(text, {
+    // Papa accepts a space after a closing quote only if a line end follows.
+    Papa.parse<string[]>(`${text}\n`, {
       delimiter: header.delimiter,
       newline: '\n',
       chunkSize: CHUNK_LENGTH,

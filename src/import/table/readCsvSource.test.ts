@@ -40,6 +40,8 @@ test.each([
 test.each([
   ['000123', '000123'],
   ['  "A, B" ', 'A, B'],
+  [' "A, B"', 'A, B'],
+  ['"A, B" ', 'A, B'],
   ['"A, ""B"", C"', 'A, "B", C'],
   ['"A""""B"', 'A""B'],
   ['C:\\new', 'C:\\new'],
@@ -50,6 +52,12 @@ test.each([
   const { licenses } = await readContent(`Name,Key\nAlpha,${cell}`);
 
   expect(licenses[0].keys[0].keyValue).toBe(expected);
+});
+
+test('reads a padded quoted cell at the start of a row', async () => {
+  const { licenses } = await readContent('Name,Key\n "Alpha, Inc.",A1');
+
+  expect(licenses[0].name).toBe('Alpha, Inc.');
 });
 
 test('numbers rows as a spreadsheet does', async () => {

@@ -20,7 +20,8 @@ function buildTable([headerRow, ...rows]: TableRow[]): Table {
 
 /** Papa takes `, "a, b"` for two unquoted cells, because of the space. */
 function unpadQuotedCells(text: string, delimiter: string): string {
-  if (!text.includes(' "')) {
+  const hasPadding = (character: string) => text.includes(`${character} "`);
+  if (!text.includes(' "') || ![delimiter, '\n', ' '].some(hasPadding)) {
     return text;
   }
   const boundary = `[${delimiter}\n]`;
