@@ -150,8 +150,13 @@ export function normalizeKeyValue(text: string): string {
 /** Returns key files first, then custom field files, then attachments. */
 export function listLicenseFiles(license: License): FileReference[] {
   const files: FileReference[] = [];
-  license.keys.forEach(({ file }) => file && files.push(file));
-  license.customFields.forEach(({ file }) => file && files.push(file));
+  for (const entries of [license.keys, license.customFields]) {
+    for (const { file } of entries) {
+      if (file) {
+        files.push(file);
+      }
+    }
+  }
   return files.concat(license.attachments);
 }
 

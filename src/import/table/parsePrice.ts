@@ -26,8 +26,9 @@ const SYMBOLS: Record<Currency, string[]> = {
   RUB: ['₽', 'руб', 'р'],
 };
 
-/** Most cells, which need no further parsing. */
-const PLAIN_PRICE = /^([1-9]\d{0,11}(\.\d\d)?)( [A-Z]{3})?$/;
+/** Most cells, such as `$49.00` and `49,00 EUR`. They need no further parsing. */
+const PLAIN_PRICE =
+  /^([$€£¥]?)([1-9]\d{0,11})(?:([.,])(\d\d))?\s?([A-Z]{3}|€|)$/;
 const PRICE_PARTS = /^(\D*?)([.,]?\d(?:[\d.,'’\s]*\d)?)(?:[.,:][-–]+)?(\D*)$/;
 const AMOUNT_PATTERNS = {
   point: /^(\d*|[1-9]\d{0,2}(?:[,'’\s]\d{3})+)(?:\.(\d+))?$/,
@@ -66,9 +67,13 @@ function parseAmount(text: string, separator: DecimalSeparator): string | null {
 export function parsePrice(cell: string): PriceReadings {
   const plainMatch = PLAIN_PRICE.exec(cell);
   if (plainMatch) {
-    const point = plainMatch[1] ?? null;
-    const comma = plainMatch[2] ? null : point;
-    return { point, comma, currencies: parseAffixes(plainMatch[3] ?? '') };
+    const separator = plainMatch[3];
+    const amount = `${plainMatch[2]}${separator ? `.${plainMatch[4]}` : ''}`;
+    return {
+      point: separator === ',' ? null : amount,
+      comma: separator === '.' ? null : amount,
+      currencies: parseAffixes(`${plainMatch[1]} ${plainMatch[5]}`),
+    };
   }
   const match = PRICE_PARTS.exec(
     /^(free|gratis)$/i.test(cell) ? '0' : toHalfWidth(cell),
