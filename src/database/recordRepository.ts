@@ -70,6 +70,16 @@ export async function listLiveRecords(
   return rows.map(toStoredRecord);
 }
 
+/** Includes tombstones, which lets SQLite count in the index. */
+export async function countLicenseRecords(
+  transaction: Transaction,
+): Promise<number> {
+  const [row] = await transaction.execute<{ recordCount: number }>(
+    "SELECT COUNT(*) AS recordCount FROM records WHERE type = 'license'",
+  );
+  return row?.recordCount ?? 0;
+}
+
 /** Returns the live payloads of `type`: those with `ids`, or else all. */
 export async function findPayloads<Type extends RecordType>(
   transaction: Transaction,

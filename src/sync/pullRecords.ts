@@ -2,7 +2,9 @@ import {
   markAssetsStored,
   queueAssetTransfers,
 } from '../database/assetRepository';
+import { countLicenseRecords } from '../database/recordRepository';
 import { readSyncState, writeSyncState } from '../database/syncStateRepository';
+import type { Database } from '../services/Database';
 import type { ChangePage } from '../services/SyncStore';
 import {
   applyIncomingRecords,
@@ -12,8 +14,8 @@ import {
 } from './incomingRecords';
 import type { SyncContext } from './syncContext';
 
-/** Bounds how long a save by the user can wait for a commit of the pull. */
-const MAX_RECORDS_PER_COMMIT = 2000;
+const MIN_COMMIT_SIZE = 2000;
+const LIBRARY_SHARE_PER_COMMIT = 0.1;
 
 type ReadPage = Omit<ChangePage, 'records'> & { records: IncomingRecord[] };
 
@@ -37,9 +39,15 @@ function commitPages(
 }
 
 /**
- * Pulls every page. The first one commits at once. Later ones commit in groups
- * of growing size, since the list updates after each commit.
+ * Each commit updates the whole list, so a fixed size would make a large pull
+ * quadratic. The size stays small because a save by the user waits for it.
  */
+export async function getCommitSize(database: Database): Promise<number> {
+  const licenseCount = await database.runTransaction(countLicenseRecords);
+  return Math.max(MIN_COMMIT_SIZE, licenseCount * LIBRARY_SHARE_PER_COMMIT);
+}
+
+/** Pulls every page. The first one commits at once, and later ones in groups. */
 export async function pullRecords(context: SyncContext): Promise<void> {
   const { services } = context;
   let changeToken = await services.database.runTransaction(transaction =>
@@ -67,7 +75,7 @@ export async function pullRecords(context: SyncContext): Promise<void> {
       if (hasMore && receivedCount >= nextCommitCount) {
         await commitPages(context, pages.splice(0));
         nextCommitCount =
-          receivedCount + Math.min(receivedCount, MAX_RECORDS_PER_COMMIT);
+          receivedCount + (await getCommitSize(services.database));
       }
     }
   } finally {
