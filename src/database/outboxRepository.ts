@@ -1,4 +1,4 @@
-import type { RecordType } from '../domain/records';
+import { groupBy } from 'es-toolkit/array';
 import type { Transaction } from '../services/Database';
 import { executeForValues, IN_JSON_ARRAY } from './batchStatements';
 import type { RecordKey, StoredRecord } from './recordRepository';
@@ -8,8 +8,8 @@ export interface OutboxEntry extends RecordKey {
 }
 
 interface OutboxBatch {
-  type: RecordType;
-  operation: 'upsert' | 'delete';
+  type: string;
+  operation: string;
   ids: readonly string[];
 }
 
@@ -22,13 +22,11 @@ export async function queueBatch(
   { type, operation, ids }: OutboxBatch,
   queuedAt: number,
 ): Promise<void> {
-  if (ids.length > 0) {
-    await transaction.execute(
-      `INSERT OR REPLACE INTO outbox (recordType, recordId, op, queuedAt)
-       SELECT ?, value, ?, ? FROM json_each(?)`,
-      [type, operation, queuedAt, JSON.stringify(ids)],
-    );
-  }
+  await transaction.execute(
+    `INSERT OR REPLACE INTO outbox (recordType, recordId, op, queuedAt)
+     SELECT ?, value, ?, ? FROM json_each(?)`,
+    [type, operation, queuedAt, JSON.stringify(ids)],
+  );
 }
 
 export async function queueRecords(
@@ -38,13 +36,13 @@ export async function queueRecords(
 ): Promise<void> {
   const getOperation = (record: StoredRecord) =>
     record.payload === null ? 'delete' : 'upsert';
-  for (const type of new Set(records.map(record => record.type))) {
-    for (const operation of ['upsert', 'delete'] as const) {
-      const ids = records
-        .filter(
-          record => record.type === type && getOperation(record) === operation,
-        )
-        .map(record => record.id);
+  for (const [type, group] of Object.entries(
+    groupBy(records, record => record.type),
+  )) {
+    for (const [operation, entries] of Object.entries(
+      groupBy(group, getOperation),
+    )) {
+      const ids = entries.map(entry => entry.id);
       await queueBatch(transaction, { type, operation, ids }, queuedAt);
     }
   }

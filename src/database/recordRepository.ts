@@ -136,8 +136,9 @@ export function insertFirstVersions(
   return executeForRows(
     transaction,
     valuesClause =>
-      `INSERT INTO records (${COLUMNS}, deleted)
-       SELECT ?, column1, ?, ?, '[]', column2, 0, NULL, 0 FROM (${valuesClause})`,
+      `INSERT INTO records
+         (type, updatedAt, versionId, id, payload, ancestorVersionIds, purged, deleted)
+       SELECT ?, ?, ?, column1, column2, '[]', 0, 0 FROM (${valuesClause})`,
     rows,
     [type, updatedAt, versionId],
   );

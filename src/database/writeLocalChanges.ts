@@ -29,11 +29,7 @@ export type LocalChange = RecordChange & {
   updatedAt?: number;
 };
 
-export interface NewLicenseChange {
-  type: 'license';
-  id: string;
-  payload: License;
-}
+export type LicenseChange = LocalChange & { type: 'license'; payload: License };
 
 function serializePayload(payload: { id: string }): string {
   const json = JSON.stringify(payload);
@@ -122,13 +118,14 @@ export async function writeLocalChanges(
 
 /**
  * Stores what `writeLocalChanges` would for licenses with newly generated ids,
- * without looking up earlier versions. Rejects if an id is already stored.
+ * without looking up earlier versions. Their `updatedAt` is the current time.
+ * Rejects if an id is already stored.
  */
 export async function writeNewLicenses(
   transaction: Transaction,
-  changes: readonly NewLicenseChange[],
+  changes: readonly LicenseChange[],
   { clock, createUuid }: Pick<Services, 'clock' | 'createUuid'>,
-): Promise<void> {
+): Promise<readonly LocalChange[]> {
   const type = 'license';
   const nowMs = clock.getTimeMs();
   const ids = changes.map(change => change.id);
@@ -139,4 +136,5 @@ export async function writeNewLicenses(
   );
   await registerAssets(transaction, changes);
   await queueBatch(transaction, { type, operation: 'upsert', ids }, nowMs);
+  return changes;
 }

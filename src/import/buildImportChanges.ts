@@ -1,54 +1,68 @@
 import type { RecordKey } from '../database/recordRepository';
-import type { LocalChange } from '../database/writeLocalChanges';
+import type { LicenseChange, LocalChange } from '../database/writeLocalChanges';
 import type { LibrarySnapshot } from './classifyRows';
-import type { ImportData, LicenseRow } from './importData';
+import {
+  keepsLicenseIds,
+  type ImportData,
+  type LicenseRow,
+} from './importData';
 import { resolveCategories } from './resolveCategories';
 
 export function buildImportChanges(
   data: ImportData,
   importedRows: readonly LicenseRow[],
   { categories, findRecord }: LibrarySnapshot,
-): LocalChange[] {
+) {
   const { existingCategories, newCategories } = resolveCategories(
     data.categories,
     importedRows,
     categories,
   );
+  const keepsIds = keepsLicenseIds(data);
 
   /**
    * A restored record keeps its time, so that it cannot beat a later edit in
    * the cloud. A revived one gets the current time, to beat its tombstone.
    */
   function getUpdatedAt(key: RecordKey, updatedAt: number | undefined) {
-    const keepsId = data.kind === 'backup' || key.type === 'category';
-    const isRestored = keepsId && findRecord(key)?.payload !== null;
-    return isRestored ? updatedAt : undefined;
+    return findRecord(key)?.payload === null ? undefined : updatedAt;
   }
 
-  const changes = newCategories.map<LocalChange>(({ payload, updatedAt }) => ({
-    type: 'category',
-    id: payload.id,
-    payload,
-    updatedAt: getUpdatedAt({ type: 'category', id: payload.id }, updatedAt),
-  }));
+  const categoryChanges = newCategories.map<LocalChange>(
+    ({ payload, updatedAt }) => ({
+      type: 'category',
+      id: payload.id,
+      payload,
+      updatedAt: getUpdatedAt({ type: 'category', id: payload.id }, updatedAt),
+    }),
+  );
 
-  importedRows.forEach(({ license, updatedAt, lastOpenedAt }) => {
+  const licenseChanges = importedRows.map<LicenseChange>(
+    ({ license, updatedAt }) => {
+      const { id } = license;
+      const category = existingCategories.get(license.categoryId ?? '');
+      return {
+        type: 'license',
+        id,
+        payload: category ? { ...license, categoryId: category.id } : license,
+        updatedAt: keepsIds
+          ? getUpdatedAt({ type: 'license', id }, updatedAt)
+          : undefined,
+      };
+    },
+  );
+
+  const accessChanges: LocalChange[] = [];
+  for (const { license, lastOpenedAt } of importedRows) {
     const { id } = license;
-    const category = existingCategories.get(license.categoryId ?? '');
-    changes.push({
-      type: 'license',
-      id,
-      payload: category ? { ...license, categoryId: category.id } : license,
-      updatedAt: getUpdatedAt({ type: 'license', id }, updatedAt),
-    });
     if (lastOpenedAt && !findRecord({ type: 'licenseAccess', id })?.payload) {
-      changes.push({
+      accessChanges.push({
         type: 'licenseAccess',
         id,
         payload: { id, lastOpenedAt },
         updatedAt: Date.parse(lastOpenedAt),
       });
     }
-  });
-  return changes;
+  }
+  return { categoryChanges, licenseChanges, accessChanges };
 }

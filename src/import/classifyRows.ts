@@ -7,7 +7,11 @@ import {
 import type { Category } from '../domain/category';
 import type { License } from '../domain/license';
 import type { Transaction } from '../services/Database';
-import type { ImportData, LicenseRow } from './importData';
+import {
+  keepsLicenseIds,
+  type ImportData,
+  type LicenseRow,
+} from './importData';
 import { isPlaceholder } from './table/keywords';
 
 export interface LibrarySnapshot {
@@ -40,14 +44,14 @@ export interface ClassifiedRow extends FingerprintedRow {
 
 export async function loadLibrarySnapshot(
   transaction: Transaction,
-  { kind, rows, categories }: ImportData,
+  data: ImportData,
 ): Promise<LibrarySnapshot> {
-  const keys = categories.map<RecordKey>(({ id }) => ({
+  const keys = data.categories.map<RecordKey>(({ id }) => ({
     type: 'category',
     id,
   }));
-  if (kind === 'backup') {
-    rows.forEach(({ license: { id } }) =>
+  if (keepsLicenseIds(data)) {
+    data.rows.forEach(({ license: { id } }) =>
       keys.push({ type: 'license', id }, { type: 'licenseAccess', id }),
     );
   }
@@ -115,9 +119,14 @@ export function classifyRows(
     return isRepeated ? 'duplicateInFile' : 'new';
   }
 
-  return rows.map(item => {
-    const { row, fingerprint, isRepeated } = item;
-    return { row, fingerprint, isRepeated, status: getStatus(item) };
+  return rows.map(fingerprintedRow => {
+    const { row, fingerprint, isRepeated } = fingerprintedRow;
+    return {
+      row,
+      fingerprint,
+      isRepeated,
+      status: getStatus(fingerprintedRow),
+    };
   });
 }
 

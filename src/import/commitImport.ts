@@ -4,7 +4,6 @@ import {
   writeLocalChanges,
   writeNewLicenses,
   type LocalChange,
-  type NewLicenseChange,
 } from '../database/writeLocalChanges';
 import { CodedError } from '../domain/errors';
 import { getAssetPath, getRelativeAssetPath } from '../files/assetPaths';
@@ -24,6 +23,7 @@ import {
   type ClassifiedRow,
   type LibrarySnapshot,
 } from './classifyRows';
+import { keepsLicenseIds } from './importData';
 import { copyPendingFiles, listPendingFiles } from './importFiles';
 import type { ImportServices } from './importSource';
 import type { Review } from './reviewImport';
@@ -55,25 +55,25 @@ async function writeRecords(
     .filter(row => isImported(row, includedRowNumbers))
     .map(({ row }) => row);
 
-  // Only a backup keeps the ids of its licenses.
-  const isNewLicense = (change: LocalChange): change is NewLicenseChange =>
-    change.type === 'license' && data.kind !== 'backup';
-
-  let changes: LocalChange[] = [];
-  await forEachChunk(
-    buildImportChanges(data, importedRows, previousLibrary),
-    task,
-    async chunk => {
-      const newLicenses = chunk.filter(isNewLicense);
-      const writtenChanges = await writeLocalChanges(
-        transaction,
-        chunk.filter(change => !isNewLicense(change)),
-        services,
-      );
-      await writeNewLicenses(transaction, newLicenses, services);
-      changes = changes.concat(writtenChanges, newLicenses);
-    },
+  const { categoryChanges, licenseChanges, accessChanges } = buildImportChanges(
+    data,
+    importedRows,
+    previousLibrary,
   );
+  const writeLicenses = keepsLicenseIds(data)
+    ? writeLocalChanges
+    : writeNewLicenses;
+
+  // Sync pushes the records in the order in which they are written.
+  let changes = await writeLocalChanges(transaction, categoryChanges, services);
+  await forEachChunk(licenseChanges, task, async chunk => {
+    changes = changes.concat(await writeLicenses(transaction, chunk, services));
+  });
+  await forEachChunk(accessChanges, { signal: task.signal }, async chunk => {
+    changes = changes.concat(
+      await writeLocalChanges(transaction, chunk, services),
+    );
+  });
   return { rows, changes, previousLibrary };
 }
 
@@ -98,7 +98,8 @@ async function deleteCopiedFiles(
 
 /**
  * Copies the files in, then writes every record in one transaction. A failure
- * or a cancellation leaves the library as it was.
+ * or a cancellation leaves the library as it was. After a success, the ids in
+ * `review` are taken: importing the file again needs a new review.
  */
 export async function commitImport(
   review: Review,

@@ -71,3 +71,8 @@ export interface ImportData {
   questions: ImportQuestion[];
   files?: ArchivedFiles;
 }
+
+/** False when each license of `data` has a newly generated id. */
+export function keepsLicenseIds({ kind }: ImportData): boolean {
+  return kind === 'backup';
+}

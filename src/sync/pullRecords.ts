@@ -40,7 +40,7 @@ function commitPages(
 
 /**
  * Each commit updates the whole list, so a fixed size would make a large pull
- * quadratic. The size stays small because a save by the user waits for it.
+ * quadratic. A larger share of the library would delay a concurrent save more.
  */
 export async function getCommitSize(database: Database): Promise<number> {
   const licenseCount = await database.runTransaction(countLicenseRecords);

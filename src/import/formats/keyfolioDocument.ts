@@ -19,7 +19,7 @@ const timesSchema = z.object({
   updatedAt: z.iso.datetime(),
   lastOpenedAt: z.iso.datetime().nullish(),
 });
-const hasTimes = createValidator(timesSchema);
+const hasValidTimestamps = createValidator(timesSchema);
 
 const documentSchema = z.object({
   categories: z.array(
@@ -87,7 +87,7 @@ export async function readLicenseRecords(
 
   function readRecord(record: unknown): LicenseRow | FailedRow {
     const rowNumber = rows.length + failedRows.length + 1;
-    if (!hasTimes(record)) {
+    if (!hasValidTimestamps(record)) {
       return { rowNumber, reason: 'invalidRecord' };
     }
     const payload = omitBy(record, (_value, key) => !isPayloadKey(key));

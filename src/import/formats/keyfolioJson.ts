@@ -17,7 +17,10 @@ const hasFileTitles = createValidator(
   }),
 );
 
-/** The export has titles in place of files. Each is dropped with a warning. */
+/**
+ * The export has titles in place of files. Each is dropped with a warning.
+ * Mutates `payload` and its entries.
+ */
 function removeFiles(payload: Record<string, unknown>, id: string) {
   if (!hasFileTitles(payload)) {
     return { license: null, listWarnings: () => [] };
@@ -30,7 +33,9 @@ function removeFiles(payload: Record<string, unknown>, id: string) {
       code: 'fileNotIncluded',
       label: title,
     }));
-  entries.forEach(entry => (entry.file = null));
+  for (const entry of entries) {
+    entry.file = null;
+  }
   return {
     license: Object.assign(payload, { id, iconAssetId: null, attachments: [] }),
     listWarnings: () => warnings,

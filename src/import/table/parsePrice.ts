@@ -67,12 +67,12 @@ function parseAmount(text: string, separator: DecimalSeparator): string | null {
 export function parsePrice(cell: string): PriceReadings {
   const plainMatch = PLAIN_PRICE.exec(cell);
   if (plainMatch) {
-    const separator = plainMatch[3];
-    const amount = `${plainMatch[2]}${separator ? `.${plainMatch[4]}` : ''}`;
+    const [, symbol, integer = '', separator, fraction, code] = plainMatch;
+    const amount = fraction ? `${integer}.${fraction}` : integer;
     return {
       point: separator === ',' ? null : amount,
       comma: separator === '.' ? null : amount,
-      currencies: parseAffixes(`${plainMatch[1]} ${plainMatch[5]}`),
+      currencies: parseAffixes(`${symbol} ${code}`),
     };
   }
   const match = PRICE_PARTS.exec(

@@ -37,6 +37,7 @@ export function partitionRows(
     ) {
       return 'notLicense';
     }
+    // Most rows have a key, which spares them two regular expressions.
     const hasKey = Boolean(key1 && cells[key1.index]);
     if (!name || (!hasKey && isRule(cells, name))) {
       return 'nameMissing';

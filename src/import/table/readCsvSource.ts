@@ -18,10 +18,18 @@ function buildTable([headerRow, ...rows]: TableRow[]): Table {
   return { headers, rows };
 }
 
+/** Finds a quote after one space at the start of a cell, or after two spaces. */
+function hasPaddedQuote(text: string, delimiter: string): boolean {
+  // The first search spares most files the other three.
+  return (
+    text.includes(' "') &&
+    [`${delimiter} "`, '\n "', '  "'].some(start => text.includes(start))
+  );
+}
+
 /** Papa takes `, "a, b"` for two unquoted cells, because of the space. */
 function unpadQuotedCells(text: string, delimiter: string): string {
-  const hasPadding = (character: string) => text.includes(`${character} "`);
-  if (!text.includes(' "') || ![delimiter, '\n', ' '].some(hasPadding)) {
+  if (!hasPaddedQuote(text, delimiter)) {
     return text;
   }
   const boundary = `[${delimiter}\n]`;

@@ -62,10 +62,14 @@ function readKey(draft: RowDraft, { column, labelColumn }: KeyColumns): void {
 export function createTextReader(
   columns: FieldColumns,
 ): (draft: RowDraft) => void {
-  const keys = zipWith(KEY_FIELDS, KEY_LABEL_FIELDS, (field, labelField) => ({
-    column: columns[field],
-    labelColumn: columns[labelField],
-  }));
+  const keyColumnPairs = zipWith(
+    KEY_FIELDS,
+    KEY_LABEL_FIELDS,
+    (field, labelField) => ({
+      column: columns[field],
+      labelColumn: columns[labelField],
+    }),
+  );
 
   return draft => {
     const { license } = draft;
@@ -76,7 +80,7 @@ export function createTextReader(
     license.orderNumber = draft.getCell(columns.orderNumber);
     license.notes = draft.getCell(columns.notes);
     license.websiteUrl = draft.parseCell(columns.websiteUrl, parseWebsite);
-    for (const keyColumns of keys) {
+    for (const keyColumns of keyColumnPairs) {
       readKey(draft, keyColumns);
     }
     draft

@@ -1,8 +1,12 @@
-import { readLibrary } from '../../../test/support/builders';
+import { queryDatabase, readLibrary } from '../../../test/support/builders';
 import { launchStore } from '../../../test/support/launchStore';
-import { importContent, reviewContent } from '../../../test/support/transfer';
+import {
+  exportBytes,
+  importContent,
+  reviewContent,
+} from '../../../test/support/transfer';
 import { importLicenses, undoImport } from './import';
-import { updateLicenses } from './licenses';
+import { recordLicenseAccess, updateLicenses } from './licenses';
 
 const CSV = 'Name,Key,Category\nAlpha,A1,Design\nBeta,,Audio';
 
@@ -14,6 +18,27 @@ test('importing the same file again adds nothing', async () => {
   await importContent(device, CSV);
 
   expect(await readLibrary(device.services)).toEqual(library);
+});
+
+test('an import queues categories, then licenses, then recent views', async () => {
+  const source = await launchStore();
+  const { rows } = await importContent(source, 'Name,Category\nAlpha,Design');
+  await source.store.dispatch(recordLicenseAccess(rows[0].row.license.id));
+  const json = await exportBytes(source, 'json');
+  const target = await launchStore();
+
+  await importContent(target, json, { formatId: 'keyfolio' });
+
+  expect(
+    await queryDatabase(
+      target.services,
+      'SELECT recordType FROM outbox ORDER BY id',
+    ),
+  ).toEqual([
+    { recordType: 'category' },
+    { recordType: 'license' },
+    { recordType: 'licenseAccess' },
+  ]);
 });
 
 test('an import that is cancelled midway stores nothing', async () => {
