@@ -49,7 +49,7 @@ export async function parseCsvSource(
   if (rawText.slice(0, 4).includes('\0')) {
     throw new ImportError('notUtf8', 'The text starts with NUL characters');
   }
-  const text = rawText.split('\r\n').join('\n').split('\r').join('\n');
+  const text = rawText.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
   const matchHeader = createHeaderMatcher(...spellingTables);
   const header = /[^\s,;|]/.test(text) && findHeader(text, matchHeader);
   if (!header) {
