@@ -11,6 +11,7 @@ import {
   MAX_NAME_LENGTH,
 } from './limits';
 import { CURRENCIES, hasValidPrecision, PRICE_PATTERN } from './money';
+import { normalizeLineEnds } from './normalizeLineEnds';
 
 export const LICENSE_TYPES = ['oneTime', 'subscription'] as const;
 export const BILLING_PERIODS = ['monthly', 'yearly'] as const;
@@ -144,7 +145,7 @@ export function createBlankLicense(id: string, createdAt: string): License {
 
 /** Trims outer whitespace and turns line ends into LF. Nothing else changes. */
 export function normalizeKeyValue(text: string): string {
-  return text.replace(/\r\n?/g, '\n').trim();
+  return normalizeLineEnds(text).trim();
 }
 
 /** Returns key files first, then custom field files, then attachments. */

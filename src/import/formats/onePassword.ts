@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { ColumnTarget } from '../../domain/columnTargets';
 import type { FileReference } from '../../domain/fileReference';
 import { MAX_FILE_BYTES } from '../../domain/limits';
+import { normalizeLineEnds } from '../../domain/normalizeLineEnds';
 import { MAX_ROW_COUNT, MAX_TEXT_BYTES } from '../../domain/transferLimits';
 import { getMimeType } from '../../files/mimeType';
 import { forEachChunk } from '../../services/task';
@@ -20,7 +21,6 @@ import { readOtherCsv } from './otherCsv';
 
 const DATA_ENTRY_NAME = 'export.data';
 const SOFTWARE_LICENSE_CATEGORY = '100';
-const LINE_END = /\r\n?/g;
 
 const itemsSchema = z.array(z.looseObject({ categoryUuid: z.unknown() }));
 const exportSchema = z.object({
@@ -54,7 +54,7 @@ function createColumnCollector() {
         index = indexesByColumnKey.get(columnKey);
       }
       index ??= addColumn(columnKey, cell);
-      cells[index] = cell.text.replace(LINE_END, '\n').trim();
+      cells[index] = normalizeLineEnds(cell.text).trim();
     }
     return Array.from(cells, cell => cell ?? '');
   }

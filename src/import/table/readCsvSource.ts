@@ -1,3 +1,4 @@
+import { normalizeLineEnds } from '../../domain/normalizeLineEnds';
 import { isKeyfolioHeader, unescapeCell } from '../../export/csvLayout';
 import type { Task } from '../../services/task';
 import { ImportError } from '../ImportError';
@@ -49,7 +50,7 @@ export async function parseCsvSource(
   if (rawText.slice(0, 4).includes('\0')) {
     throw new ImportError('notUtf8', 'The text starts with NUL characters');
   }
-  const text = rawText.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
+  const text = normalizeLineEnds(rawText);
   const matchHeader = createHeaderMatcher(...spellingTables);
   const header = /[^\s,;|]/.test(text) && findHeader(text, matchHeader);
   if (!header) {
